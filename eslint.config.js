@@ -1,0 +1,100 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const i18next = require('eslint-plugin-i18next');
+const globals = require('globals');
+
+const TEST_FILES = ['**/*.test.js', 'test/**'];
+
+const DEV_IMPORTS = {
+  group: ['**/dev/**', '**/test/**'],
+  message: 'Stand-ins are injected by a dev entry point.',
+};
+const SERVICE_IMPORTS = {
+  group: ['**/services', '**/services/**'],
+  message: 'Only entry points import services/. Use useServices() or the thunk extra argument.',
+};
+const PLATFORM_IMPORTS = {
+  group: ['react', 'react-*', 'expo', 'expo-*', '@reduxjs/*', 'i18next'],
+  message: 'documents/ and lib/ are pure modules.',
+};
+const UI_LAYERS = ['screens', 'components', 'navigation', 'hooks'];
+
+function restrictImports(files, forbiddenLayers, extraPatterns = []) {
+  const layerPatterns = forbiddenLayers.map((layer) => ({
+    regex: `^(\\.\\./)+${layer}(/|$)`,
+    message: 'Imports run one way: screens → redux → sync → api.',
+  }));
+  const patterns = [DEV_IMPORTS, SERVICE_IMPORTS, ...layerPatterns, ...extraPatterns];
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
+}
+
+module.exports = defineConfig([
+  globalIgnores(['server/', 'output/', '**/.expo/', 'android/', 'ios/', 'src/api/schema.d.ts']),
+  expoConfig,
+  {
+    rules: {
+      eqeqeq: 'error',
+      'no-empty': 'error',
+      'no-nested-ternary': 'error',
+      'no-shadow': 'error',
+      'prefer-const': 'error',
+      'import/no-named-as-default-member': 'off',
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'parent', ['sibling', 'index']],
+          alphabetize: { order: 'asc' },
+        },
+      ],
+    },
+  },
+  restrictImports(['App.js', 'src/**'], []),
+  restrictImports(['src/{screens,navigation}/**'], ['sync', 'api']),
+  restrictImports(['src/{components,hooks}/**'], ['screens', 'sync', 'api']),
+  restrictImports(['src/redux/**'], UI_LAYERS),
+  restrictImports(['src/sync/**'], [...UI_LAYERS, 'redux']),
+  restrictImports(['src/api/**'], [...UI_LAYERS, 'redux', 'sync']),
+  restrictImports(
+    ['src/{documents,lib}/**'],
+    [...UI_LAYERS, 'redux', 'sync', 'api'],
+    [PLATFORM_IMPORTS],
+  ),
+  {
+    files: ['App.js', 'index.js', 'src/**'],
+    // Device logs are readable by other tools, and records hold financial fields.
+    rules: { 'no-console': 'error' },
+  },
+  {
+    files: ['src/{screens,components,navigation}/**'],
+    ignores: TEST_FILES,
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          'jsx-attributes': {
+            include: ['.*[lL]abel', '.*[tT]itle', '.*[hH]int', 'message', 'placeholder', 'error'],
+          },
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXAttribute[name.name=/[sS]tyle$/] ObjectExpression',
+          message: 'Declare styles in the StyleSheet at the end of the file.',
+        },
+        {
+          selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
+          message: 'Colors come from constants/theme.js.',
+        },
+      ],
+    },
+  },
+  { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+  { files: ['*.config.js', 'dev/**', 'e2e/**'], languageOptions: { globals: globals.node } },
+]);

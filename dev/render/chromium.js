@@ -1,0 +1,32 @@
+import { chromium } from '@playwright/test';
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const PAGE_MARGINS = { top: '1in', right: '1in', bottom: '1in', left: '1in' };
+
+export function findChromiumPath() {
+  const configuredPath = process.env.CHROMIUM_PATH;
+  const candidates = configuredPath ? [configuredPath] : EXECUTABLE_NAMES;
+  const path = candidates.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!path) {
+    throw new Error(
+      `Chromium not found (tried ${candidates.join(', ')}): install it or set CHROMIUM_PATH to its executable.`,
+    );
+  }
+  return path;
+}
+
+export function launchChromium() {
+  return chromium.launch({ executablePath: findChromiumPath() });
+}
+
+/** Prints `html` on US Letter with one-inch margins and resolves to the PDF's bytes. */
+export async function printHtmlToPdf(browser, html) {
+  const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
+  try {
+    await page.setContent(html);
+    return await page.pdf({ format: 'Letter', margin: PAGE_MARGINS });
+  } finally {
+    await page.close();
+  }
+}

@@ -1,0 +1,1 @@
+"""The development entry and its stand-ins. Production imports nothing from here."""

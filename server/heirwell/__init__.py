@@ -1,0 +1,1 @@
+"""The Heirwell API server."""

@@ -1,0 +1,1 @@
+"""Sign-in, sessions and the users that they belong to."""

@@ -1,0 +1,1 @@
+"""Purchases, recorded from verified receipts."""

@@ -1,0 +1,1 @@
+"""The signal that tells a user's connected devices to pull."""

@@ -1,0 +1,66 @@
+import logging
+from contextlib import closing
+from typing import NoReturn
+
+import gevent
+from flask import Flask
+from flask_socketio import SocketIO
+from gevent.select import select
+from psycogreen.gevent import patch_psycopg
+from psycopg2.extensions import Notify
+from sqlalchemy import Engine
+
+from heirwell.database import AUTOCOMMIT_BIND, db
+from heirwell.live_updates.signals import SignalChannel
+
+logger = logging.getLogger(__name__)
+
+CHANGED_EVENT = "changed"
+RECONNECT_DELAY_SECONDS = 2
+KEEPALIVE_INTERVAL_SECONDS = 30
+
+
+def start_listener(app: Flask) -> None:
+    """Relay PostgreSQL notifications to this process's sockets. Call once, under gevent."""
+    # Without its wait callback, psycopg2 blocks every greenlet for the duration of each query.
+    patch_psycopg()
+    with app.app_context():
+        engine = db.engines[AUTOCOMMIT_BIND]
+    gevent.spawn(_run_listener, engine, app.extensions["socketio"])
+
+
+def _run_listener(engine: Engine, socketio: SocketIO) -> NoReturn:
+    while True:
+        try:
+            _relay_notifications(engine, socketio)
+        except Exception:
+            logger.exception("LISTEN failed; reconnecting in %d s", RECONNECT_DELAY_SECONDS)
+            gevent.sleep(RECONNECT_DELAY_SECONDS)
+
+
+def _relay_notifications(engine: Engine, socketio: SocketIO) -> NoReturn:
+    with closing(engine.raw_connection()) as connection:
+        connection.detach()
+        cursor = connection.cursor()
+        for channel in SignalChannel:
+            cursor.execute(f"LISTEN {channel}")
+        # Notifications that were sent while nothing listened are lost, so every device pulls.
+        socketio.emit(CHANGED_EVENT)
+        while True:
+            while connection.notifies:
+                _dispatch_notification(connection.notifies.pop(0), socketio)
+            readable, _, _ = select([connection.fileno()], [], [], KEEPALIVE_INTERVAL_SECONDS)
+            if readable:
+                connection.poll()
+            else:
+                # An idle connection does not notice by itself that its peer is gone.
+                cursor.execute("SELECT 1")
+
+
+def _dispatch_notification(notification: Notify, socketio: SocketIO) -> None:
+    room = notification.payload
+    if notification.channel == SignalChannel.USER_CHANGED:
+        socketio.emit(CHANGED_EVENT, to=room)
+    else:
+        for socket_id, _ in list(socketio.server.manager.get_participants("/", room)):
+            socketio.server.disconnect(socket_id)

@@ -1,0 +1,1 @@
+"""The plan records that devices replay and pull."""

@@ -1,0 +1,122 @@
+"""Each test gets a new app on an empty, migrated database, with a real SMTP server on loopback.
+
+A module changes the app by overriding the `settings` or `services` fixture.
+"""
+
+import os
+
+import flask_migrate
+import pytest
+from sqlalchemy import create_engine, make_url
+
+from dev.app import create_dev_app, create_dev_services
+from dev.database import DatabaseSetupError, create_database_if_missing
+from dev.inbox import Inbox
+from dev.settings import DEFAULT_DATABASE_URL, create_dev_settings
+from dev.smtp_sink import run_smtp_server
+from heirwell.app import create_app
+from heirwell.database import Base, db, parse_database_url
+from tests.support.device import Device
+from tests.support.smtp import ScriptedSmtpSink
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    url = make_url(os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL))
+    test_url = url.set(database=f"{url.database}_test").render_as_string(hide_password=False)
+    try:
+        create_database_if_missing(test_url)
+    except DatabaseSetupError as error:
+        pytest.exit(str(error), returncode=1)
+    return test_url
+
+
+@pytest.fixture(scope="session")
+def migrated_engine(database_url):
+    engine = create_engine(parse_database_url(database_url), isolation_level="AUTOCOMMIT")
+    with engine.connect() as connection:
+        connection.exec_driver_sql("DROP SCHEMA public CASCADE; CREATE SCHEMA public")
+    settings = create_dev_settings(smtp_port=0, database_url=database_url)
+    with create_dev_app(settings, Inbox()).app_context():
+        flask_migrate.upgrade()
+        db.engine.dispose()
+    yield engine
+    engine.dispose()
+
+
+@pytest.fixture
+def database(migrated_engine):
+    """An autocommit connection to the emptied database, independent of the app's session."""
+    with migrated_engine.connect() as connection:
+        tables = reversed(Base.metadata.sorted_tables)
+        connection.exec_driver_sql(";".join(f"DELETE FROM {table.name}" for table in tables))
+        yield connection
+
+
+@pytest.fixture
+def inbox():
+    return Inbox()
+
+
+@pytest.fixture
+def smtp_sink(inbox):
+    return ScriptedSmtpSink(inbox)
+
+
+@pytest.fixture
+def smtp_port(smtp_sink):
+    with run_smtp_server(smtp_sink) as port:
+        yield port
+
+
+@pytest.fixture
+def settings(database_url, smtp_port, tmp_path):
+    return create_dev_settings(
+        smtp_port,
+        database_url=database_url,
+        public_url="https://heirwell.example.com",
+        file_storage_directory=tmp_path / "files",
+    )
+
+
+@pytest.fixture
+def services(settings):
+    return create_dev_services(settings)
+
+
+@pytest.fixture
+def build_app(database, settings, services):
+    """Return a function that builds an app, with its keyword arguments replacing settings."""
+    engines = []
+
+    def build(**setting_overrides):
+        app = create_app(settings.model_copy(update=setting_overrides), services)
+        with app.app_context():
+            engines.extend(db.engines.values())
+        return app
+
+    yield build
+    for engine in engines:
+        engine.dispose()
+
+
+@pytest.fixture
+def app(build_app):
+    return build_app()
+
+
+@pytest.fixture
+def client(app):
+    """A client without a session."""
+    return app.test_client()
+
+
+@pytest.fixture
+def device(app):
+    """A client that is signed in as elena@example.com."""
+    return Device.sign_in(app, "elena@example.com")
+
+
+@pytest.fixture
+def other_user_device(app):
+    return Device.sign_in(app, "omar@example.com")

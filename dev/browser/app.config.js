@@ -1,0 +1,8 @@
+const appConfig = require('../../app.config');
+
+module.exports = {
+  ...appConfig,
+  platforms: ['web'],
+  plugins: [],
+  web: { favicon: appConfig.icon },
+};

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../constants/theme';
+import { layout } from '../styles/layout';
+import { IconButton, Text } from './ui';
+
+// Headers do not scroll, so their text grows less than the content's.
+const MAX_HEADER_FONT_SCALE = 1.3;
+
+function HeaderRow({ leading, titleVariant, title, subtitle, trailing }) {
+  return (
+    <View style={[layout.row, styles.header]}>
+      {leading}
+      <View style={layout.fill}>
+        <Text
+          role="heading"
+          variant={titleVariant}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={2} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+/** The large header of a tab: `title`, `subtitle` and a `trailing` element. */
+export function TabHeader(props) {
+  return <HeaderRow titleVariant="display" {...props} />;
+}
+
+/** The header of a pushed screen. `isDismissible` shows a close button instead of a back arrow. */
+export function StackHeader({ isDismissible, onBack, ...props }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const backButton = (
+    <IconButton
+      icon={isDismissible ? 'close' : 'chevron-back'}
+      label={isDismissible ? t('close') : t('goBack')}
+      onPress={onBack ?? (() => navigation.goBack())}
+    />
+  );
+  return <HeaderRow titleVariant="heading" leading={backButton} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,72 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SPACING } from '../constants/theme';
+import { layout } from '../styles/layout';
+import { createThemedStyles } from '../styles/theming';
+import { Backdrop } from './Backdrop';
+import { SyncBanner } from './SyncBanner';
+import { RiseIn, ScrollArea } from './ui';
+
+/**
+ * The frame of every screen: backdrop, safe areas, offline banner, a fixed `header`, and a `footer`
+ * pinned above the keyboard. Children scroll unless `isScrollable` is false, as for a FlashList.
+ */
+export function Screen({ header, footer, isScrollable = true, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const insetStyle = {
+    paddingTop: Math.max(insets.top, SPACING.sm),
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  const contentInsetStyle = { paddingBottom: hasTabBar || footer ? 0 : insets.bottom };
+  const footerInsetStyle = { paddingBottom: insets.bottom + SPACING.md };
+
+  return (
+    <View style={[layout.fill, insetStyle]}>
+      <Backdrop />
+      <View style={[layout.fill, layout.column]}>
+        <SyncBanner />
+        {header}
+        {isScrollable ? (
+          <ScrollArea footerHeight={footerHeight} contentStyle={contentInsetStyle}>
+            <RiseIn style={[layout.scrollContent, layout.stack]}>{children}</RiseIn>
+          </ScrollArea>
+        ) : (
+          <View style={layout.fill}>{children}</View>
+        )}
+        {footer ? (
+          <KeyboardStickyView
+            offset={{ opened: insets.bottom }}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - insets.bottom)}
+            style={[styles.footer, footerInsetStyle]}
+          >
+            {footer}
+          </KeyboardStickyView>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  footer: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: 14,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.raised,
+  },
+}));

@@ -1,0 +1,22 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { AssetsScreen } from '../screens/Assets/AssetsScreen';
+import { BeneficiariesScreen } from '../screens/Beneficiaries/BeneficiariesScreen';
+import { DocumentsScreen } from '../screens/Documents/DocumentsScreen';
+import { HomeScreen } from '../screens/Home/HomeScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Assets" component={AssetsScreen} />
+      <Tab.Screen name="Beneficiaries" component={BeneficiariesScreen} />
+      <Tab.Screen name="Documents" component={DocumentsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,6 @@
+import { StackHeader } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+
+export function SigningScreen({ route }) {
+  return <Screen header={<StackHeader title={route.name} />} />;
+}

@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createApi } from '../api/createApi';
+import { DatePicker } from './DatePicker';
+import { createId } from './createId';
+import { haptics } from './haptics';
+import { network } from './network';
+import { openPdfDirectory } from './pdfDirectory';
+import { systemUi } from './systemUi';
+import { tokenStore } from './tokenStore';
+
+/** Returns the phone's adapters, which an entry point passes to App as `services`. */
+export function createPhoneServices(apiUrl) {
+  return {
+    asyncStorage: AsyncStorage,
+    clock: { getTime: Date.now },
+    createApi: (options) => createApi({ ...options, baseUrl: apiUrl }),
+    createId,
+    DatePicker,
+    haptics,
+    network,
+    openPdfDirectory,
+    systemUi,
+    tokenStore,
+  };
+}

@@ -1,0 +1,14 @@
+import * as SplashScreen from 'expo-splash-screen';
+import * as SystemUI from 'expo-system-ui';
+import { Appearance } from 'react-native';
+
+export const systemUi = {
+  keepSplashScreen: () => SplashScreen.preventAutoHideAsync(),
+  hideSplashScreen: () => SplashScreen.hide(),
+
+  /** Makes the keyboard, native pickers and the root view follow the app's theme. */
+  applyTheme({ themePreference, backgroundColor }) {
+    Appearance.setColorScheme(themePreference === 'system' ? 'unspecified' : themePreference);
+    return SystemUI.setBackgroundColorAsync(backgroundColor);
+  },
+};

@@ -17,3 +17,12 @@ export {
   listLivingChildren,
   listMinorChildren,
 } from './shared/people';
+export { calculateDistribution } from './will/distribution';
+export {
+  canBequeathAsset,
+  DEFAULT_LAPSE_RULE,
+  getHomesteadRestriction,
+  listChildrenWithoutGift,
+  listUnaddressedChildren,
+} from './will/gifts';
+export { getWillTerms } from './will/v1/terms';

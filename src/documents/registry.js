@@ -1,3 +1,5 @@
+import { willDefinition } from './will';
+
 /**
  * A definition has:
  * - `requiresState`: whether the document is unavailable outside the 50 states and DC;
@@ -7,7 +9,9 @@
  * - `templateVersion`: the version of new documents;
  * - `templates`: `{renderParts(input), buildSigningGuide(input)}` for every released version.
  */
-const DEFINITIONS = {};
+const DEFINITIONS = {
+  will: willDefinition,
+};
 
 export function getDefinition(type) {
   const definition = DEFINITIONS[type];

@@ -1,4 +1,5 @@
 import { calculateAge } from '../../lib/dates';
+import { formatList, getShortName } from '../../lib/names';
 
 const DEFAULT_AGE_OF_MAJORITY = 18;
 // Ala. Code § 26-1-1; Miss. Code § 1-3-27; Neb. Rev. Stat. § 43-2101.
@@ -11,6 +12,10 @@ export function compareText(first, second) {
 
 export function comparePeople(first, second) {
   return compareText(first.fullName, second.fullName) || compareText(first.id, second.id);
+}
+
+export function formatShortNames(people) {
+  return formatList(people.map(getShortName));
 }
 
 export function getAgeOfMajority(region) {

@@ -1,0 +1,51 @@
+import { formatPercent, FULL_SHARE, isAllocationComplete, sumShares } from '../../lib/allocations';
+import { formatHundredths } from '../../lib/hundredths';
+import { checkPersonReferences, checkPrintedText } from '../shared/checks';
+import { createFinding } from '../shared/findings';
+import { formatShortNames } from '../shared/people';
+import { getHomesteadRestriction, listAssets, listBeneficiaryIds } from './gifts';
+
+function checkBequest(context, asset) {
+  const fix = { assetId: asset.id };
+  const findings = [
+    ...checkPersonReferences(context, listBeneficiaryIds(asset.allocations), fix),
+    ...checkPrintedText(`${asset.name}; ${asset.institution ?? ''}`, fix),
+  ];
+  if (isAllocationComplete(asset.allocations)) return findings;
+
+  const total = sumShares(asset.allocations);
+  const params = {
+    asset: asset.name,
+    total: formatPercent(formatHundredths(total)),
+    remainder: formatPercent(formatHundredths(FULL_SHARE - total)),
+  };
+  return [...findings, createFinding('allocation_incomplete', { fix, params })];
+}
+
+function checkAsset(context, asset, isSelected) {
+  const { plan, peopleById, currentDate } = context;
+  const assignees = listBeneficiaryIds(asset.allocations).map((id) => peopleById.get(id));
+  const isAssigned = assignees.length > 0;
+  const params = { asset: asset.name, names: formatShortNames(assignees) };
+  const fix = { assetId: asset.id };
+
+  if (asset.transferMethod !== 'will') {
+    const lacksNames = asset.transferMethod === 'beneficiary_designation' && !isAssigned;
+    const variant = lacksNames ? 'unassigned' : asset.transferMethod;
+    return [createFinding('asset_outside_will', { fix, params, variant })];
+  }
+  if (!isSelected && !isAssigned) return [];
+
+  const restriction = getHomesteadRestriction(asset, plan, currentDate);
+  if (restriction)
+    return [createFinding('florida_homestead', { fix, params, variant: restriction })];
+  if (isSelected) return checkBequest(context, asset);
+  return [createFinding('asset_not_in_will', { fix: { stepId: 'gifts' }, params })];
+}
+
+export function checkAssets(context) {
+  const selectedIds = new Set(context.answers.bequestAssetIds);
+  return listAssets(context).flatMap((asset) =>
+    checkAsset(context, asset, selectedIds.has(asset.id)),
+  );
+}

@@ -1,0 +1,44 @@
+import { formatPercent, isAllocationComplete, sumShares } from '../../lib/allocations';
+import { formatHundredths } from '../../lib/hundredths';
+import { checkFiduciaries, checkPersonReferences, checkPrintedText } from '../shared/checks';
+import { createFinding } from '../shared/findings';
+import { checkAssets } from './assetChecks';
+import { FAMILY_CHECKS } from './familyChecks';
+import { getPetCare, listBeneficiaryIds, listCashGifts } from './gifts';
+
+function checkShares(context, shares, stepId) {
+  const fix = { stepId };
+  const findings = checkPersonReferences(context, listBeneficiaryIds(shares), fix);
+  if (isAllocationComplete(shares)) return findings;
+  const params = { total: formatPercent(formatHundredths(sumShares(shares))) };
+  return [...findings, createFinding('residue_incomplete', { fix, params, variant: stepId })];
+}
+
+function checkResidue(context) {
+  const { residuaryShares = [], contingentShares = [] } = context.answers;
+  const residueFindings =
+    residuaryShares.length > 0
+      ? checkShares(context, residuaryShares, 'residue')
+      : [createFinding('residue_incomplete', { fix: { stepId: 'residue' }, variant: 'empty' })];
+  const contingentFindings =
+    contingentShares.length > 0
+      ? checkShares(context, contingentShares, 'contingent')
+      : [createFinding('contingent_missing', { fix: { stepId: 'contingent' } })];
+  return [...residueFindings, ...contingentFindings];
+}
+
+export function validateWill(context) {
+  const { answers } = context;
+  const petCare = getPetCare(answers);
+  return [
+    ...checkResidue(context),
+    ...FAMILY_CHECKS.flatMap((check) => check(context)),
+    ...checkFiduciaries(context, 'executor'),
+    ...checkPersonReferences(context, listBeneficiaryIds(listCashGifts(answers)), {
+      stepId: 'gifts',
+    }),
+    ...checkPersonReferences(context, petCare ? [petCare.caretakerId] : [], { stepId: 'pets' }),
+    ...checkPrintedText(answers.funeralWishes, { stepId: 'wishes' }),
+    ...checkAssets(context),
+  ];
+}

@@ -1,0 +1,48 @@
+import { formatPercent } from '../../../lib/allocations';
+import { formatList } from '../../../lib/names';
+
+export function formatTitleCase(text) {
+  return text.replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
+}
+
+/** Returns "Ana Ruiz (my sibling)". The parenthesis needs no closing comma in a sentence. */
+export function describePerson({ fullName, relationship }) {
+  if (relationship === 'other') return fullName;
+  return `${fullName} (${relationship === 'charity' ? 'an organization' : `my ${relationship}`})`;
+}
+
+export function formatNames(people) {
+  return formatList(people.map((person) => person.fullName));
+}
+
+/** Adds a period unless `text` already ends with one, as "John Hale, Jr." does. */
+export function endSentence(text) {
+  return text.endsWith('.') ? text : `${text}.`;
+}
+
+/** Punctuates `phrases` as the items of one sentence: "a;", "b; and", "c." */
+export function punctuateItems(phrases) {
+  return phrases.map((phrase, index) => {
+    if (index === phrases.length - 1) return endSentence(phrase);
+    return index === phrases.length - 2 ? `${phrase}; and` : `${phrase};`;
+  });
+}
+
+export function describeShare({ person, percent }) {
+  return `${formatPercent(percent)} to ${describePerson(person)}`;
+}
+
+/**
+ * Returns the `text` and `items` of a section that completes `opening` with who takes the whole.
+ * "Proportions" gives the whole even when `shares` total 99.99%.
+ */
+export function describeWholeGift(opening, shares) {
+  if (shares.length === 1) {
+    return { text: endSentence(`${opening} to ${describePerson(shares[0].person)}`) };
+  }
+  return {
+    text: `${opening} in these proportions:`,
+    items: punctuateItems(shares.map(describeShare)),
+    isUnbreakable: true,
+  };
+}

@@ -45,7 +45,8 @@ export function ToastContainer() {
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   card: {
-    maxWidth: '92%',
+    width: '92%',
+    maxWidth: 420,
     padding: SPACING.sm,
     paddingRight: 20,
     borderRadius: RADIUS.card,

@@ -2,7 +2,7 @@ import { FULL_SHARE, isAllocationComplete, sumShares } from '../../lib/allocatio
 import { parseHundredths } from '../../lib/hundredths';
 import { DEFAULT_LAPSE_RULE, getHomesteadRestriction, getPetCare, listCashGifts } from './gifts';
 
-// The rules that v1/dispositions.js states in words. Each function returns `[{taker, weight}]`.
+// The rules that the will states in words. Each function returns `[{taker, weight}]`.
 
 export const RESIDUE = { kind: 'residue', personId: null };
 const HEIRS_AT_LAW = { kind: 'heirs_at_law', personId: null };

@@ -13,7 +13,7 @@ const STYLES = html`<style>
   body {
     margin: 0;
     color: #000;
-    font-family: 'Times New Roman', 'Liberation Serif', 'Noto Serif', serif;
+    font-family: 'Times New Roman', 'Liberation Serif', 'Noto Serif', 'DejaVu Serif', serif;
     font-variant-ligatures: none;
     line-height: 1.3;
     overflow-wrap: break-word;
@@ -66,6 +66,7 @@ const STYLES = html`<style>
   .row {
     display: flex;
     gap: 2rem;
+    margin-bottom: 0.6rem;
   }
   .row > * {
     flex: 1;

@@ -16,7 +16,7 @@ import {
   punctuateItems,
 } from './phrases';
 
-// will/distribution.js computes what these articles state. Change the two together.
+// ../succession.js computes what these articles state. Change the two together.
 
 function describeAsset({ name, type, institution }, terms) {
   const nounsByType = {
@@ -58,7 +58,12 @@ function buildCashSection({ cashGifts, terms }) {
     ({ person, amount }) => `${formatMoney(amount)} to ${describePerson(person)}`,
   );
   if (phrases.length === 1) return { title, text: endSentence(`I give ${phrases[0]}`) };
-  return { title, text: 'I give these sums:', items: punctuateItems(phrases), isUnbreakable: true };
+  return {
+    title,
+    text: `I give these sums, each as a separate ${terms.gift}:`,
+    items: punctuateItems(phrases),
+    isUnbreakable: true,
+  };
 }
 
 function buildPetSection({ petCare: { person, amount }, terms }) {
@@ -142,77 +147,6 @@ export function buildResidueArticle(will) {
           residuary estate under the preceding sections, I give it to my heirs at law, in the shares
           that they would take under the law of ${formatStateName(will.region)} if I had no
           ${terms.will}.`,
-      },
-    ],
-  };
-}
-
-function buildLapseSection({ lapseRule, residuaryShares, contingentShares, petCare, terms }) {
-  const { gift, beneficiary, beneficiaries } = terms;
-  const substitutions =
-    lapseRule === 'descendants'
-      ? [
-          `The share goes to that ${beneficiary}’s descendants who survive me, ${terms.perStirpes}.`,
-          `If there are none, or the ${beneficiary} is an organization, it is added to the other
-            shares of the same ${gift} that take effect, in proportion to those shares.`,
-        ]
-      : [
-          `The share goes to the other ${beneficiaries} of the same ${gift} who survive me, in
-            proportion to their shares, and not to that ${beneficiary}’s descendants as such.`,
-        ];
-  const hasNamedSubstitute = residuaryShares.length === 1 && contingentShares.length > 0;
-  return {
-    id: 'lapse',
-    title: `If a ${formatTitleCase(beneficiary)} Dies First`,
-    text: `If a named ${beneficiary} does not survive me, these rules govern that ${beneficiary}’s
-      share of any ${gift}, including my residuary estate, in place of any law on lapsed
-      ${terms.gifts}:`,
-    items: [
-      ...substitutions,
-      `A ${gift} that no one takes under these rules fails.`,
-      hasNamedSubstitute &&
-        ((getReference) => `These rules do not apply to the ${gift} in ${getReference('residue')},
-          which passes under ${getReference('contingent')} instead. They do apply to the ${gift} in
-          ${getReference('contingent')}.`),
-      petCare && ((getReference) => `These rules do not apply to ${getReference('pets')}.`),
-    ],
-  };
-}
-
-export function buildSurvivalArticle(will) {
-  const { terms } = will;
-  return {
-    title: `Survival and Young ${formatTitleCase(terms.beneficiaries)}`,
-    sections: [
-      {
-        title: 'Survival by 30 Days',
-        text: `Every ${terms.gift} is on the condition that its ${terms.beneficiary} survive me. A
-          person survives me only by outliving me by at least 30 days, and an organization only if
-          it or its legal successor then exists. A ${terms.beneficiary} who ${terms.disclaims} a
-          ${terms.gift}, or whom the law bars from taking it, is treated as to that ${terms.gift} as
-          not surviving me.`,
-      },
-      buildLapseSection(will),
-      {
-        title: 'Custodian for a Minor’s Share',
-        text: `Property that passes to a person under 21 goes to a custodian for that person under
-          the Uniform Transfers to Minors Act, or the similar law, of ${formatStateName(will.region)}
-          or of the state where the person lives. The custodianship continues until age 21 or, if
-          that law does not allow that age, until the age that it sets; a person already past that
-          age takes outright. I nominate as custodian the first of these who is able and willing:`,
-        items: [
-          will.isMarried && 'for a child of my spouse, my spouse;',
-          will.guardians.length > 0 &&
-            ((getReference) => `for a child of mine, each person named in
-              ${getReference('guardian')}, in the order named;`),
-          `my ${terms.executor}; or`,
-          `an adult or a trust company that my ${terms.executor} selects.`,
-        ],
-      },
-      {
-        title: 'Incapacitated Adults',
-        text: `Property that passes to an adult who cannot manage it may be delivered to that
-          person’s court-appointed representative or authorized agent.`,
       },
     ],
   };

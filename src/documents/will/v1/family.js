@@ -56,20 +56,26 @@ function buildStepchildrenSection({ stepchildren, terms }) {
   };
 }
 
-function buildLaterChildrenSection({ terms }) {
+function buildLaterChildrenSection({ children, terms }) {
+  const title = 'Later-Born Children';
+  const opening = `I make this ${terms.will} in contemplation of any child, not named in it, who is
+    born to or adopted by me after I sign it (a “later-born child”), and no birth or adoption
+    revokes it.`;
+  const intestateShare = `each later-born child who survives me takes the share that the child would
+    take if I had no ${terms.will}, except that I intentionally give the child nothing if the child’s
+    other parent takes more than half of my residuary estate.`;
+  if (children.length === 0) {
+    return { title, text: `${opening} Despite its other terms, ${intestateShare}` };
+  }
   return {
-    title: 'Later-Born Children',
-    text: `I make this ${terms.will} in contemplation of any child born to or adopted by me after I
-      sign it (a “later-born child”), and no birth or adoption revokes it. Despite its other terms,
-      I provide for each later-born child who survives me as follows:`,
+    title,
+    text: `${opening} Despite its other terms:`,
     items: [
-      `If property passes under this ${terms.will} to any child of mine whom it names, each
-        later-born child takes the total value of that property divided by the number of those
-        children and all later-born children. The ${terms.gifts} to the named children are reduced
-        in proportion.`,
-      `Otherwise, a later-born child takes the share that the child would take if I had no
-        ${terms.will}, except that I intentionally give the child nothing if the child’s other
-        parent takes my entire residuary estate.`,
+      `If any children of mine take ${terms.gifts} made to them by name, each later-born child who
+        survives me takes the total value of those ${terms.gifts} divided by the combined number of
+        those children and surviving later-born children. Those ${terms.gifts} are reduced in
+        proportion.`,
+      `Otherwise, ${intestateShare}`,
     ],
   };
 }
@@ -99,8 +105,8 @@ export function buildFamilyArticle(will) {
       will.excludedPeople.length > 0 && buildExclusionSection(will),
       {
         title: 'Other Relatives',
-        text: `I have in mind the descendants of my children, whenever born, and my other relatives.
-          Where this ${terms.will} gives one of them nothing, that is intentional.`,
+        text: `I have in mind the descendants of any child of mine, whenever born, and my other
+          relatives. Where this ${terms.will} gives one of them nothing, that is intentional.`,
       },
       will.stateClauses.familyProtection,
     ],

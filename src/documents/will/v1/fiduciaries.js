@@ -20,8 +20,8 @@ export function buildGuardianArticle({ guardians, ageOfMajority, terms }) {
         title: 'Nomination',
         text: `If a child of mine, including a later-born child, is under ${ageOfMajority} and has no
           living parent who is able and legally entitled to care for the child, I nominate and
-          appoint ${describePerson(guardians[0])} as ${guardian} of the child’s person, and to manage
-          any of the child’s property that no custodian holds.`,
+          appoint ${describePerson(guardians[0])} as ${guardian} of the child’s person and, by
+          whatever title the law uses, of any of the child’s estate that no custodian holds.`,
       },
       buildAlternateSection(guardians, guardian),
       {

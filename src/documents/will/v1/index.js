@@ -4,7 +4,7 @@ import { formatJurisdiction } from '../../layout/v1/jurisdictions';
 import { INITIALS_FOOTER, renderPage, renderTitle } from '../../layout/v1/page';
 import { html } from '../../shared/html';
 import { decodeInput } from './decodeInput';
-import { buildGiftsArticle, buildResidueArticle, buildSurvivalArticle } from './dispositions';
+import { buildGiftsArticle, buildResidueArticle } from './dispositions';
 import { renderExecution } from './execution';
 import { buildFamilyArticle } from './family';
 import { buildExecutorArticle, buildGuardianArticle } from './fiduciaries';
@@ -13,6 +13,7 @@ import { renderSelfProof } from './selfProof';
 import { buildWillSigningGuide } from './signingGuide';
 import { STATE_CLAUSES } from './stateClauses';
 import STATE_RULES from './stateRules.json';
+import { buildSurvivalArticle } from './survival';
 import { getWillTerms } from './terms';
 
 const TITLE = 'Last Will and Testament';

@@ -1,4 +1,4 @@
-import { formatPercent } from '../../../lib/allocations';
+import { formatPercent, FULL_SHARE, sumShares } from '../../../lib/allocations';
 import { formatList } from '../../../lib/names';
 
 export function formatTitleCase(text) {
@@ -11,8 +11,11 @@ export function describePerson({ fullName, relationship }) {
   return `${fullName} (${relationship === 'charity' ? 'an organization' : `my ${relationship}`})`;
 }
 
+/** Separates with semicolons when a name holds a comma, so that "Jr." is not read as a person. */
 export function formatNames(people) {
-  return formatList(people.map((person) => person.fullName));
+  const names = people.map((person) => person.fullName);
+  if (names.length <= 2 || !names.some((name) => name.includes(','))) return formatList(names);
+  return `${names.slice(0, -1).join('; ')}; and ${names.at(-1)}`;
 }
 
 /** Adds a period unless `text` already ends with one, as "John Hale, Jr." does. */
@@ -32,16 +35,15 @@ export function describeShare({ person, percent }) {
   return `${formatPercent(percent)} to ${describePerson(person)}`;
 }
 
-/**
- * Returns the `text` and `items` of a section that completes `opening` with who takes the whole.
- * "Proportions" gives the whole even when `shares` total 99.99%.
- */
+/** Returns the `text` and `items` of a section that completes `opening` with who takes the whole. */
 export function describeWholeGift(opening, shares) {
   if (shares.length === 1) {
     return { text: endSentence(`${opening} to ${describePerson(shares[0].person)}`) };
   }
+  const roundingNote =
+    sumShares(shares) === FULL_SHARE ? '' : ', which are rounded and together dispose of the whole';
   return {
-    text: `${opening} in these proportions:`,
+    text: `${opening} in these proportions${roundingNote}:`,
     items: punctuateItems(shares.map(describeShare)),
     isUnbreakable: true,
   };

@@ -61,12 +61,13 @@ export function buildGeneralArticle({ region, terms, stateClauses }) {
           live 30 days after birth. To divide property “${terms.perStirpes}” is to make one equal
           share for each child who survives me and one for each other child who has descendants who
           survive me, and to divide each of the latter shares in the same way. Headings are only for
-          convenience.`,
+          convenience, and any blank space at the foot of a page is intentional.`,
       },
       {
         title: 'Governing Law',
         text: `The law of ${formatStateName(region)} governs the meaning and effect of this
-          ${terms.will}. A reference to a statute includes its amendments and successors.`,
+          ${terms.will}. Unless I say otherwise, a reference to a statute includes its amendments
+          and successors.`,
       },
       {
         title: 'Severability',

@@ -13,7 +13,12 @@ const WITNESS_NAMES = `${TEXT_BLANK} and ${TEXT_BLANK}`;
 const FLORIDA_IDENTIFICATION = `who ☐ is personally known to me or ☐ has produced ${TEXT_BLANK} as identification`;
 
 // The union of the facts that the states' statutory forms recite.
-function listExecutionFacts({ region }) {
+function listExecutionFacts({ region, rules }) {
+  // Only the uniform form qualifies the witnesses' statement of age and capacity.
+  const subject =
+    rules.selfProof === 'joint_affidavit'
+      ? 'To the best of each witness’s knowledge, the testator'
+      : 'The testator';
   // Mich. Comp. Laws § 700.2504 has its own test of capacity.
   const capacity =
     region === 'MI'
@@ -26,8 +31,8 @@ function listExecutionFacts({ region }) {
       witnesses together, as a free and voluntary act and deed for the purposes expressed in it.`,
     `Each witness then signed it as a witness, at the testator’s request, in the presence, sight and
       hearing of the testator and of the other witness.`,
-    `To the best of each witness’s knowledge, the testator was then 18 years of age or older,
-      ${capacity}, and was under no constraint or undue influence.`,
+    `${subject} was then 18 years of age or older, ${capacity}, and was under no constraint or
+      undue influence.`,
     `Each witness was then 18 years of age or older and competent, and the testator and the
       witnesses knew one another’s identity.`,
   ];
@@ -76,8 +81,8 @@ export const SELF_PROOF_FORMS = {
       testator, each of us, being duly sworn, states that:`,
     listFacts: (will) => [
       ...listExecutionFacts(will),
-      `The testator appeared to understand the instrument and its language, and to have no
-        impairment that affected the capacity to make a will.`,
+      `The testator appeared to understand the instrument and its language, was in all respects
+        competent to make a will, and was not under any restraint.`,
     ],
     describeCertificate: () => `Severally subscribed and sworn to before me by ${WITNESS_NAMES}, the
       witnesses, on ${DATE_BLANK}.`,
@@ -124,10 +129,7 @@ export const SELF_PROOF_FORMS = {
     isSignedByTestator: true,
     describeOpening: ({ legalName }) => `We, ${legalName}, the undersigned testator, and the
       undersigned witnesses, whose names are signed to the foregoing instrument, declare that:`,
-    listFacts: (will) => [
-      ...listExecutionFacts(will),
-      'The testator was of sound mind when the will was executed.',
-    ],
+    listFacts: listExecutionFacts,
   },
   witness_declaration: {
     title: 'Self-Proving Declaration of Witnesses',
@@ -152,12 +154,15 @@ export function renderSelfProof(will) {
     isNotarized && renderVenue(region),
     html`<p>${form.describeOpening(will)}</p>`,
     renderOrderedList(form.listFacts(will)),
-    !isNotarized && html`<p>${unswornClosing}</p>`,
-    form.isSignedByTestator && renderTestatorSignature(legalName),
-    renderWitnessBlock(
-      WITNESS_COUNT,
-      form.isSignedByTestator ? [] : ['Printed name', 'Home address'],
-    ),
-    isNotarized && renderNotaryBlock(form.describeCertificate(will)),
+    // Android's wider serif can push the form past one page; the signatures then move together.
+    renderUnbreakable([
+      !isNotarized && html`<p>${unswornClosing}</p>`,
+      form.isSignedByTestator && renderTestatorSignature(legalName),
+      renderWitnessBlock(
+        WITNESS_COUNT,
+        form.isSignedByTestator ? [] : ['Printed name', 'Home address'],
+      ),
+      isNotarized && renderNotaryBlock(form.describeCertificate(will)),
+    ]),
   ]);
 }

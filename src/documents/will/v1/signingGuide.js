@@ -3,7 +3,7 @@ import { SELF_PROOF_FORMS } from './selfProof';
 import { STATE_NOTES } from './stateNotes';
 
 const PRINT_STEP =
-  'Print every page on one side of the paper and read it through. If anything is wrong, fix it in Heirwell and print again.';
+  'Print every page on one side of the paper and read it through. A stranger should be able to tell who each person is and which property each gift means. If anything is wrong or unclear, fix it in Heirwell and print again.';
 const GATHER_STEP =
   'Gather everyone in one room, in person, with a pen. No one leaves until everyone has signed.';
 const WITNESSES =
@@ -29,7 +29,7 @@ const NOTARIAL_CEREMONY = {
 function describeSelfProofStep(form) {
   const signers = form.isSignedByTestator ? 'you and both witnesses' : 'both witnesses';
   return form.describeCertificate
-    ? `Your will is now valid. If a notary is there, ${signers} take an oath and sign the “${form.title}”. If not, leave it blank; you can all do it before a notary later.`
+    ? `The will itself is now signed. If a notary is there, ${signers} take an oath and sign the “${form.title}”. If not, leave it blank; you can all do it before a notary later.`
     : `Last, ${signers} date and sign the “${form.title}”.`;
 }
 

@@ -25,7 +25,8 @@ export const STATE_CLAUSES = {
         Constitution and Florida Statutes § 732.4015 do not allow my homestead to pass as this will
         would otherwise provide, my homestead passes as Florida law directs. Nothing in this will
         directs the sale of my protected homestead or charges it with debts, expenses or cash
-        gifts.`,
+        gifts. If this will gives my homestead to my spouse, my spouse takes it outright by outliving
+        me for any length of time, despite the 30-day survival condition.`,
     },
   },
   GA: {
@@ -54,7 +55,9 @@ export const STATE_CLAUSES = {
         at my death the legitime that Louisiana law reserves for that heir, free of any condition
         that the law forbids. Whatever else the heir receives from me counts toward it as far as the
         law allows. Any shortfall is taken first from my residuary estate and then from my other
-        legacies in proportion. I dispense all of my donations and legacies from collation.`,
+        legacies in proportion. If any is taken from a legacy to a spouse of mine, I grant that
+        spouse a usufruct for life over what is taken. I dispense all of my donations and legacies
+        from collation.`,
     },
     administration: {
       title: 'Independent Administration',

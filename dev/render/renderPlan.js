@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { DOCUMENT_TYPES } from '../../src/constants/records';
 import { validatePlan } from '../../src/documents';
-import findingTexts from '../../src/locales/en/findings.json';
+import * as en from '../../src/locales/en';
 import { launchChromium } from './chromium';
 import { parseExportFile } from './exportFile';
 import { printDocument } from './printDocument';
@@ -14,7 +14,7 @@ const USAGE = `Usage: npm run render -- PLAN.json ${DOCUMENT_TYPES.join('|')} OU
 async function printFindings(findings) {
   const translate = await createInstance().init({
     lng: 'en',
-    resources: { en: { findings: findingTexts } },
+    resources: { en: { ...en } },
     interpolation: { escapeValue: false },
   });
   for (const { code, isBlocking, textKey, params } of findings) {

@@ -1,3 +1,4 @@
+export { getDocumentOffer } from './offers';
 export {
   buildDocumentInput,
   buildSigningGuide,
@@ -9,6 +10,16 @@ export {
   renderDocumentHtml,
   validatePlan,
 } from './pipeline';
+export {
+  EFFECTIVE_CONDITIONS,
+  FINANCIAL_POWERS,
+  HEALTHCARE_POWERS,
+  ORGAN_DONATION_CHOICES,
+  SPECIAL_POWERS,
+  TREATMENT_CHOICES,
+} from './poa/choices';
+export { getAllowedChoices } from './poa/restrictions';
+export { buildSampleInput } from './sample';
 export {
   canServeAsFiduciary,
   getAgeOfMajority,

@@ -1,3 +1,6 @@
+import { estatePlanDefinition } from './estatePlan';
+import { poaFinancialDefinition } from './poaFinancial';
+import { poaHealthcareDefinition } from './poaHealthcare';
 import { willDefinition } from './will';
 
 /**
@@ -11,6 +14,9 @@ import { willDefinition } from './will';
  */
 const DEFINITIONS = {
   will: willDefinition,
+  poa_financial: poaFinancialDefinition,
+  poa_healthcare: poaHealthcareDefinition,
+  estate_plan: estatePlanDefinition,
 };
 
 export function getDefinition(type) {

@@ -29,6 +29,14 @@ const STYLES = html`<style>
     margin: 1.2rem 0 0.5rem;
     font-size: 1.08rem;
   }
+  h3 {
+    margin: 0.8rem 0 0.3rem;
+    font-size: 1rem;
+    font-style: italic;
+  }
+  a {
+    color: inherit;
+  }
   p {
     margin: 0 0 0.6rem;
     orphans: 2;
@@ -84,6 +92,42 @@ const STYLES = html`<style>
   .caption {
     border-top: 0.06rem solid;
     font-size: 0.83rem;
+  }
+  .initialed {
+    display: flex;
+    gap: 1rem;
+  }
+  .initialed p {
+    flex: 1;
+  }
+  .initials {
+    width: 4.5rem;
+    padding: 1.6rem 0 0.5rem;
+    text-align: center;
+  }
+  .facts {
+    margin-bottom: 0.6rem;
+  }
+  .fact {
+    gap: 1rem;
+    padding: 0.35rem 0;
+    border-top: 0.06rem solid #999;
+  }
+  .multiline {
+    white-space: pre-line;
+  }
+  .task {
+    display: flex;
+    gap: 0.7rem;
+    margin-bottom: 0.35rem;
+  }
+  .task::before {
+    flex: none;
+    width: 0.7rem;
+    height: 0.7rem;
+    margin-top: 0.2rem;
+    border: 0.06rem solid;
+    content: '';
   }
   .guide {
     font-size: 0.88rem;

@@ -1,0 +1,118 @@
+import isEqual from 'fast-deep-equal';
+
+import { parseHundredths } from '../../lib/hundredths';
+import { createContext, findDocument, getAnswers } from '../shared/context';
+import { comparePeople, compareText, listMinorChildren } from '../shared/people';
+import { getHomesteadRestriction, getPetCare, listBequests, listCashGifts } from '../will/gifts';
+
+// The estate plan is not among them: if it reported on itself, generating it would outdate it.
+const REPORTED_TYPES = ['will', 'poa_financial', 'poa_healthcare'];
+
+function trimText(text) {
+  return text?.trim() || null;
+}
+
+function buildPeople({ plan, currentDate }) {
+  const will = getAnswers('will', plan);
+  const financial = getAnswers('poa_financial', plan);
+  const healthcare = getAnswers('poa_healthcare', plan);
+  const hasMinorChild = listMinorChildren(plan, currentDate).length > 0;
+  const personIdsByRole = {
+    executor: will.executorId,
+    alternate_executor: will.alternateExecutorId,
+    guardian: hasMinorChild && will.guardianId,
+    alternate_guardian: hasMinorChild && will.alternateGuardianId,
+    pet_caretaker: will.petCare?.caretakerId,
+    financial_agent: financial.agentId,
+    alternate_financial_agent: financial.alternateAgentId,
+    healthcare_agent: healthcare.agentId,
+    alternate_healthcare_agent: healthcare.alternateAgentId,
+  };
+  return [...plan.beneficiaries].sort(comparePeople).map((person) => ({
+    id: person.id,
+    fullName: person.fullName,
+    relationship: person.relationship,
+    dob: person.dob ?? null,
+    email: person.email ?? null,
+    phone: person.phone ?? null,
+    isDeceased: Boolean(person.isDeceased),
+    roles: Object.keys(personIdsByRole).filter((role) => personIdsByRole[role] === person.id),
+  }));
+}
+
+function buildAssets({ plan, answers, currentDate }, willContext, encodeShares) {
+  const bequestIds = new Set(listBequests(willContext).map((asset) => asset.id));
+  const getDisposition = (asset) => {
+    if (asset.transferMethod !== 'will') return asset.transferMethod;
+    if (getHomesteadRestriction(asset, plan, currentDate)) return 'homestead';
+    return bequestIds.has(asset.id) ? 'bequest' : 'residue';
+  };
+  return plan.assets
+    .map((asset) => ({
+      id: asset.id,
+      name: asset.name,
+      type: asset.type,
+      institution: trimText(asset.institution),
+      notes: trimText(asset.notes),
+      value:
+        answers.includeValues && asset.estValue
+          ? { hundredths: parseHundredths(asset.estValue), currency: asset.currency }
+          : null,
+      disposition: getDisposition(asset),
+      shares: encodeShares(asset.allocations),
+    }))
+    .sort(
+      (first, second) => compareText(first.name, second.name) || compareText(first.id, second.id),
+    );
+}
+
+function summarizeDocument(type, { plan, getStatus }) {
+  const status = getStatus(type);
+  const document = findDocument(type, plan);
+  const signedCopies = (plan.signedCopies ?? [])
+    .filter((copy) => copy.documentType === type)
+    .map((copy) => ({
+      signedOn: copy.signedOn,
+      originalLocation: trimText(copy.originalLocation),
+      isCurrent: status === 'ready' && isEqual(copy.inputSnapshot, document.inputSnapshot),
+    }))
+    .sort(
+      (first, second) =>
+        compareText(first.signedOn, second.signedOn) ||
+        first.isCurrent - second.isCurrent ||
+        compareText(first.originalLocation ?? '', second.originalLocation ?? ''),
+    );
+  return { type, status, signedCopy: signedCopies.at(-1) ?? null };
+}
+
+/** As in the will's input, a share is `[personIndex, hundredths]`, to fit the record size limit. */
+export function buildEstatePlanInput(context) {
+  const { plan, answers, currentDate } = context;
+  const willContext = createContext('will', plan, currentDate);
+  const will = willContext.answers;
+  const people = buildPeople(context);
+  const indexesById = new Map(people.map((person, index) => [person.id, index]));
+  const encodeShares = (shares = [], field = 'percent') =>
+    shares
+      .filter((share) => indexesById.has(share.beneficiaryId))
+      .map((share) => [indexesById.get(share.beneficiaryId), parseHundredths(share[field])])
+      .sort(([index], [otherIndex]) => index - otherIndex);
+
+  return {
+    legalName: plan.profile.legalName,
+    dob: plan.profile.dob,
+    region: plan.profile.region,
+    maritalStatus: plan.profile.maritalStatus,
+    includeValues: Boolean(answers.includeValues),
+    executorMessage: trimText(answers.executorMessage),
+    documents: REPORTED_TYPES.map((type) => summarizeDocument(type, context)),
+    people,
+    assets: buildAssets(context, willContext, encodeShares),
+    cashGifts: encodeShares(listCashGifts(will), 'amount'),
+    residuaryShares: encodeShares(will.residuaryShares),
+    contingentShares: encodeShares(will.contingentShares),
+    petCareAmount: getPetCare(will)?.amount ?? null,
+    funeralWishes: trimText(will.funeralWishes),
+    organDonation: getAnswers('poa_healthcare', plan).organDonation ?? null,
+  };
+}

@@ -1,0 +1,138 @@
+import {
+  formatPercent,
+  FULL_SHARE,
+  isAllocationComplete,
+  sumShares,
+} from '../../../lib/allocations';
+import { formatHundredths } from '../../../lib/hundredths';
+import { formatMoney } from '../../../lib/money';
+import { formatList } from '../../../lib/names';
+import { renderFactTable, renderLines } from '../../layout/v1/tables';
+import { html } from '../../shared/html';
+
+const ASSET_TYPE_LABELS = {
+  real_estate: 'Real estate',
+  bank_account: 'Bank account',
+  investment: 'Investment',
+  retirement_account: 'Retirement account',
+  life_insurance: 'Life insurance',
+  vehicle: 'Vehicle',
+  personal_item: 'Personal item',
+  digital: 'Digital asset',
+  other: 'Other asset',
+};
+
+// In printed order. Only a bequest's shares are binding; the rest record what the planner intends.
+const DISPOSITIONS = {
+  bequest: {
+    heading: 'Given by name in my will',
+    explanation: 'You distribute these as my will directs, once debts and expenses are covered.',
+    sharesLabel: 'Goes to',
+  },
+  residue: {
+    heading: 'Part of the rest of my estate',
+    explanation:
+      'No gift names these. They pass with the residue of my estate: under my will or, without one, by law.',
+    sharesLabel: 'My wish, which is not binding',
+  },
+  homestead: {
+    heading: 'Protected by Florida’s homestead law',
+    explanation:
+      'Florida limits who can inherit a home when a spouse or minor child survives. Ask an attorney before you sell or transfer it.',
+    sharesLabel: 'My wish, which is not binding',
+  },
+  beneficiary_designation: {
+    heading: 'Paid to a named beneficiary',
+    explanation:
+      'These skip my will. The form held by each provider decides, and the people on it claim directly with a death certificate.',
+    sharesLabel: 'Intended for',
+  },
+  joint_ownership: {
+    heading: 'Owned jointly',
+    explanation:
+      'These skip my will if a co-owner with a right of survivorship outlives me. Check the deed or account title.',
+    sharesLabel: 'Intended for',
+  },
+  trust: {
+    heading: 'Held in a trust',
+    explanation: 'These skip my will. The trustee distributes them under the trust’s terms.',
+    sharesLabel: 'Intended for',
+  },
+};
+
+function formatValue({ hundredths, currency }) {
+  return formatMoney(formatHundredths(hundredths), currency);
+}
+
+/** `formatAmount` receives a decimal string: a percentage by default. */
+export function formatShares(shares, people, formatAmount = formatPercent) {
+  return shares
+    .map(([personIndex, hundredths]) => {
+      const { fullName, isDeceased } = people[personIndex];
+      return `${fullName}${isDeceased ? ' (deceased)' : ''}, ${formatAmount(formatHundredths(hundredths))}`;
+    })
+    .join('; ');
+}
+
+function describeAssetShares({ shares, disposition }, people) {
+  if (shares.length === 0) return 'I have not assigned it to anyone.';
+  const assignment = `${DISPOSITIONS[disposition].sharesLabel}: ${formatShares(shares, people)}.`;
+  const allocations = shares.map(([, hundredths]) => ({ percent: formatHundredths(hundredths) }));
+  if (isAllocationComplete(allocations)) return assignment;
+
+  const remainder = formatPercent(formatHundredths(FULL_SHARE - sumShares(allocations)));
+  return `${assignment} The other ${remainder} ${disposition === 'bequest' ? 'passes with the rest of my estate' : 'is unassigned'}.`;
+}
+
+function buildAssetRow(asset, people) {
+  return [
+    renderLines([
+      html`<b>${asset.name}</b>`,
+      ASSET_TYPE_LABELS[asset.type],
+      asset.value && `About ${formatValue(asset.value)}`,
+    ]),
+    renderLines([
+      describeAssetShares(asset, people),
+      asset.institution && `Held at: ${asset.institution}`,
+      asset.notes && html`<i class="multiline">My note: ${asset.notes}</i>`,
+    ]),
+  ];
+}
+
+// Currencies are never converted or added together.
+function describeTotals(assets) {
+  const values = assets.flatMap((asset) => asset.value ?? []);
+  if (values.length === 0) return 'No values are shown.';
+
+  const totalsByCurrency = new Map();
+  for (const { currency, hundredths } of values) {
+    totalsByCurrency.set(currency, (totalsByCurrency.get(currency) ?? 0) + hundredths);
+  }
+  const totals = [...totalsByCurrency].map(([currency, hundredths]) =>
+    formatValue({ hundredths, currency }),
+  );
+  const caveat = values.length < assets.length ? ', not counting assets without an estimate' : '';
+  return `I estimate my share of these assets at ${formatList(totals)}, before debts${caveat}. You will need each one’s value on the date of my death.`;
+}
+
+export function renderAssets({ assets, people }) {
+  const heading = html`<h2>Assets, and how each passes</h2>`;
+  if (assets.length === 0) return renderFactTable([['Assets', 'None listed.']], heading);
+
+  const groups = Object.entries(DISPOSITIONS)
+    .map(([disposition, texts]) => ({
+      texts,
+      members: assets.filter((asset) => asset.disposition === disposition),
+    }))
+    .filter((group) => group.members.length > 0);
+  return groups.map(({ texts, members }, index) =>
+    renderFactTable(
+      members.map((asset) => buildAssetRow(asset, people)),
+      [
+        index === 0 && [heading, html`<p>${describeTotals(assets)}</p>`],
+        html`<h3>${texts.heading}</h3>
+          <p>${texts.explanation}</p>`,
+      ],
+    ),
+  );
+}

@@ -1,0 +1,47 @@
+import { formatPhone } from '../../../lib/contacts';
+import { formatLongDate } from '../../../lib/dates';
+import { formatList } from '../../../lib/names';
+import { renderFactTable, renderLines } from '../../layout/v1/tables';
+import { html } from '../../shared/html';
+
+function formatRoles(roles, { executor, guardian }) {
+  const labels = {
+    executor,
+    alternate_executor: `alternate ${executor}`,
+    guardian: `${guardian} of my children`,
+    alternate_guardian: `alternate ${guardian} of my children`,
+    pet_caretaker: 'caretaker of my pets',
+    financial_agent: 'financial agent',
+    alternate_financial_agent: 'alternate financial agent',
+    healthcare_agent: 'health care agent',
+    alternate_healthcare_agent: 'alternate health care agent',
+  };
+  return `Chosen as ${formatList(roles.map((role) => labels[role]))}.`;
+}
+
+function formatRelationship(relationship) {
+  if (relationship === 'other') return null;
+  return relationship === 'charity' ? 'An organization' : `My ${relationship}`;
+}
+
+function formatContact({ isDeceased, phone, email }) {
+  if (isDeceased) return 'Deceased';
+  return [phone && formatPhone(phone), email].filter(Boolean).join(' · ') || 'No contact details';
+}
+
+export function renderPeople({ people }, terms) {
+  const heading = html`<h2>People</h2>`;
+  if (people.length === 0) return renderFactTable([['People', 'None listed.']], heading);
+
+  const peopleWithRoles = people.filter((person) => person.roles.length > 0);
+  const otherPeople = people.filter((person) => person.roles.length === 0);
+  const rows = [...peopleWithRoles, ...otherPeople].map((person) => [
+    renderLines([html`<b>${person.fullName}</b>`, formatRelationship(person.relationship)]),
+    renderLines([
+      formatContact(person),
+      person.dob && `Born ${formatLongDate(person.dob)}`,
+      person.roles.length > 0 && html`<i>${formatRoles(person.roles, terms)}</i>`,
+    ]),
+  ]);
+  return renderFactTable(rows, heading);
+}

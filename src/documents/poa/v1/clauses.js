@@ -1,0 +1,66 @@
+import { formatPhone } from '../../../lib/contacts';
+import { renderSignatureLine } from '../../layout/v1/signatures';
+import { html } from '../../shared/html';
+
+export function listAgents({ agent, alternateAgent }) {
+  return [agent, alternateAgent].filter(Boolean);
+}
+
+/** Renders "<b>Ana Ruiz</b> (my sibling; telephone …)" with the details that `agent` has. */
+export function renderAgent({ fullName, relationship, phone }) {
+  const details = [
+    relationship !== 'other' && `my ${relationship}`,
+    phone && `telephone ${formatPhone(phone)}`,
+  ].filter(Boolean);
+  const suffix = details.length > 0 ? ` (${details.join('; ')})` : '';
+  return html`<b>${fullName}</b>${suffix}`;
+}
+
+/** Renders `text` beside one line for initials per caption. */
+export function renderInitialedText(text, captions = ['My initials']) {
+  const fields = captions.map(
+    (caption) => html`<div class="initials"><div class="caption">${caption}</div></div>`,
+  );
+  return html`<div class="initialed unbreakable">
+    ${fields}
+    <p>${text}</p>
+  </div>`;
+}
+
+/**
+ * Kansas (§ 58-652) and Missouri (§ 404.705) make a power durable only if it says that it is, and
+ * that it survives both disability and doubt about the principal's death.
+ */
+export function renderStatutoryDurability({ agentTitle }) {
+  const text = `This is a durable power of attorney. The authority of my ${agentTitle} shall not terminate if I become disabled or incapacitated, or if it later becomes uncertain whether I am dead or alive.`;
+  return html`<b>${text.toUpperCase()}</b>`;
+}
+
+export function buildDivorceSection({ agentTitle }) {
+  return {
+    title: 'Divorce or separation',
+    text: `If my ${agentTitle} is my spouse or registered partner, that person’s authority ends when, after I sign this document, either of us files an action for divorce, dissolution, annulment or legal separation.`,
+  };
+}
+
+export function buildConstructionSections({ state }) {
+  return [
+    {
+      title: 'Governing law',
+      text: `The law of ${state} governs this document. I intend it to be honored in every other state and country. A reference to a statute includes its amendments and successors.`,
+    },
+    {
+      title: 'Severability',
+      text: 'If any part of this document is invalid or cannot be carried out, the rest remains in effect. Headings are for convenience only.',
+    },
+  ];
+}
+
+/** Renders a signature line for the agent, and one for the alternate, if any. */
+export function renderAgentSignatures(facts) {
+  const { agent, agentTitle } = facts;
+  return listAgents(facts).map((person) => {
+    const role = person === agent ? agentTitle : `successor ${agentTitle}`;
+    return renderSignatureLine(`Signature of ${person.fullName}, ${role}`);
+  });
+}

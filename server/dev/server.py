@@ -4,7 +4,7 @@ import sys
 import flask_migrate
 import gevent
 from flask import Flask
-from gevent.pywsgi import WSGIServer
+from gevent.pywsgi import WSGIHandler, WSGIServer
 
 from dev.app import create_dev_app
 from dev.database import DatabaseSetupError, create_database_if_missing
@@ -12,6 +12,15 @@ from dev.inbox import Inbox
 from dev.settings import HOST, PORT, create_dev_settings
 from dev.smtp_sink import SmtpSink, run_smtp_server
 from heirwell.live_updates.listener import start_listener
+
+
+class UpgradeAwareHandler(WSGIHandler):
+    """Closes the connection after a WebSocket, whose last frames gevent would parse as HTTP."""
+
+    def run_application(self) -> None:
+        if self.headers.get("Upgrade"):
+            self.close_connection = True
+        super().run_application()
 
 
 def run_server() -> None:
@@ -35,7 +44,7 @@ def run_server() -> None:
 
 def _start_http_server(app: Flask) -> WSGIServer:
     # gevent's access log would print link tokens.
-    server = WSGIServer((HOST, PORT), app, log=None)
+    server = WSGIServer((HOST, PORT), app, log=None, handler_class=UpgradeAwareHandler)
     try:
         server.start()
     except OSError as error:

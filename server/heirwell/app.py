@@ -4,14 +4,19 @@ from jinja2 import StrictUndefined
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from heirwell import health
+from heirwell.account import routes as account_routes
 from heirwell.api import create_api
+from heirwell.auth import app_links
 from heirwell.auth import routes as auth_routes
 from heirwell.clock import format_timestamp, get_current_time
 from heirwell.database import init_database
 from heirwell.encryption import init_encryption
+from heirwell.entitlements import routes as entitlement_routes
 from heirwell.error_handlers import register_error_handlers
+from heirwell.files import routes as file_routes
 from heirwell.live_updates.sockets import OriginPredicate, init_sockets
 from heirwell.logs import init_logging
+from heirwell.maintenance import commands as maintenance_commands
 from heirwell.records import routes as record_routes
 from heirwell.services import Services
 from heirwell.settings import Settings
@@ -47,9 +52,14 @@ def create_app(
 
 
 def _register_blueprints(app: Flask) -> None:
+    app.register_blueprint(app_links.blueprint)
+    app.register_blueprint(maintenance_commands.blueprint)
     api = create_api(app)
     api.register_blueprint(auth_routes.blueprint)
     api.register_blueprint(record_routes.blueprint)
+    api.register_blueprint(file_routes.blueprint)
+    api.register_blueprint(entitlement_routes.blueprint)
+    api.register_blueprint(account_routes.blueprint)
     api.register_blueprint(health.blueprint)
 
 

@@ -5,7 +5,7 @@ from pathlib import Path
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, func, make_url, select
+from sqlalchemy import URL, Connection, DateTime, Enum, MetaData, Text, func, make_url, select
 from sqlalchemy.orm import DeclarativeBase, registry
 
 from heirwell.settings import Settings
@@ -62,6 +62,10 @@ def init_database(app: Flask, settings: Settings) -> None:
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+
+
+def open_autocommit_connection() -> Connection:
+    return db.engines[AUTOCOMMIT_BIND].connect()
 
 
 def acquire_advisory_lock(name: str) -> None:

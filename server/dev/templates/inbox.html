@@ -6,7 +6,7 @@
     <title>Heirwell development inbox</title>
     <link rel="icon" href="data:,">
     <style>
-      body { max-width: 680px; margin: 0 auto; padding: 32px 16px; background: #EEF4FC; color: #0C1A30; font: 16px/1.5 system-ui, sans-serif; overflow-wrap: anywhere; }
+      body { max-width: 680px; margin: 0 auto; padding: 32px 16px; background: #EEF4FC; color: #0C1A30; font: 16px/1.5 -apple-system, 'Segoe UI', Roboto, sans-serif; overflow-wrap: anywhere; }
       h1 { margin: 0; font-size: 28px; font-weight: 800; }
       h2 { margin: 8px 0; font-size: 18px; font-weight: 800; }
       a { color: #1A4C8A; font-weight: 700; }

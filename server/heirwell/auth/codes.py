@@ -69,6 +69,10 @@ def consume_code(email: str, code: str) -> None:
     stored_code.remaining_attempts = 0
 
 
+def delete_codes(email: str) -> None:
+    db.session.execute(delete(SignInCode).filter_by(email_hash=_hash_email(email)))
+
+
 def delete_expired_codes() -> None:
     db.session.execute(delete(SignInCode).where(~_build_window_condition()))
 

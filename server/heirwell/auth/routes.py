@@ -13,7 +13,7 @@ from heirwell.auth.sessions import get_session_claims, require_session, revoke_s
 from heirwell.auth.sign_in import SignInResult, sign_in_with_code, sign_in_with_provider
 from heirwell.database import db
 
-blueprint = ApiBlueprint("auth", __name__, url_prefix="/auth")
+blueprint = ApiBlueprint("auth", __name__, url_prefix="/auth", template_folder="templates")
 
 
 @blueprint.post("/email/request")

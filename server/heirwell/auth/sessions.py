@@ -12,7 +12,7 @@ from sqlalchemy import bindparam, delete, select, update
 from heirwell.auth.models import User, UserSession
 from heirwell.auth.users import is_account_deleted
 from heirwell.clock import get_current_time
-from heirwell.database import db
+from heirwell.database import db, open_autocommit_connection
 from heirwell.errors import ApiError, ErrorCode
 from heirwell.live_updates.signals import announce_revocation
 from heirwell.settings import get_settings
@@ -44,21 +44,25 @@ def create_session_token(user: User) -> str:
 
 
 def authenticate_token(token: object) -> SessionClaims:
-    """Return the claims of a live session and commit its renewal, or raise a 401 or 410."""
+    """Return the claims of a live session, or raise a 401 or a 410."""
     claims = _decode_token(token)
-    last_used_at = db.session.scalar(SELECT_LAST_USE, {"session_id": claims.session_id})
-    if last_used_at is None and is_account_deleted(claims.user_id):
-        raise ApiError(ErrorCode.ACCOUNT_DELETED)
+    if _renew_session(claims.session_id):
+        return claims
+    is_deleted = is_account_deleted(claims.user_id)
+    raise ApiError(ErrorCode.ACCOUNT_DELETED if is_deleted else ErrorCode.UNAUTHORIZED)
 
+
+def _renew_session(session_id: UUID) -> bool:
+    """Restart the session's idle timeout. Return False when it is revoked or expired."""
     now = get_current_time()
-    if last_used_at is None or now - last_used_at > SESSION_IDLE_TIMEOUT:
-        raise ApiError(ErrorCode.UNAUTHORIZED)
-    if now - last_used_at > LAST_USE_RESOLUTION:
-        db.session.execute(
-            update(UserSession).filter_by(id=claims.session_id).values(last_used_at=now)
-        )
-        db.session.commit()
-    return claims
+    # Outside the request's transaction, so that a slow upload holds no database connection.
+    with open_autocommit_connection() as connection:
+        last_used_at = connection.scalar(SELECT_LAST_USE, {"session_id": session_id})
+        if last_used_at is None or now - last_used_at > SESSION_IDLE_TIMEOUT:
+            return False
+        if now - last_used_at > LAST_USE_RESOLUTION:
+            connection.execute(update(UserSession).filter_by(id=session_id), {"last_used_at": now})
+    return True
 
 
 def _decode_token(token: object) -> SessionClaims:

@@ -12,9 +12,14 @@ from heirwell.errors import ApiError, ErrorCode
 LOCK_USER = select(User).where(User.id == bindparam("user_id")).with_for_update(key_share=True)
 
 
-def lock_user(user_id: UUID) -> User:
+def find_and_lock_user(user_id: UUID) -> User | None:
     """Return the user, and serialize work on their data until the transaction ends."""
-    user = db.session.scalar(LOCK_USER, {"user_id": user_id})
+    return db.session.scalar(LOCK_USER, {"user_id": user_id})
+
+
+def lock_user(user_id: UUID) -> User:
+    """Lock the user of a request, or raise a 410 if a concurrent request has deleted them."""
+    user = find_and_lock_user(user_id)
     if user is None:
         raise ApiError(ErrorCode.ACCOUNT_DELETED)
     return user

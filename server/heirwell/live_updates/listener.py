@@ -16,6 +16,10 @@ from heirwell.live_updates.signals import SignalChannel
 logger = logging.getLogger(__name__)
 
 CHANGED_EVENT = "changed"
+TOPICS_BY_CHANNEL: dict[str, str] = {
+    SignalChannel.RECORDS_CHANGED: "records",
+    SignalChannel.ACCOUNT_CHANGED: "account",
+}
 RECONNECT_DELAY_SECONDS = 2
 KEEPALIVE_INTERVAL_SECONDS = 30
 
@@ -45,7 +49,8 @@ def _relay_notifications(engine: Engine, socketio: SocketIO) -> NoReturn:
         for channel in SignalChannel:
             cursor.execute(f"LISTEN {channel}")
         # Notifications that were sent while nothing listened are lost, so every device pulls.
-        socketio.emit(CHANGED_EVENT)
+        for topic in TOPICS_BY_CHANNEL.values():
+            socketio.emit(CHANGED_EVENT, {"topic": topic})
         while True:
             while connection.notifies:
                 _dispatch_notification(connection.notifies.pop(0), socketio)
@@ -59,8 +64,8 @@ def _relay_notifications(engine: Engine, socketio: SocketIO) -> NoReturn:
 
 def _dispatch_notification(notification: Notify, socketio: SocketIO) -> None:
     room = notification.payload
-    if notification.channel == SignalChannel.USER_CHANGED:
-        socketio.emit(CHANGED_EVENT, to=room)
+    if topic := TOPICS_BY_CHANNEL.get(notification.channel):
+        socketio.emit(CHANGED_EVENT, {"topic": topic}, to=room)
     else:
         for socket_id, _ in list(socketio.server.manager.get_participants("/", room)):
             socketio.server.disconnect(socket_id)

@@ -8,7 +8,7 @@ from sqlalchemy import event, text
 from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.orm import Session
 
-from heirwell.database import AUTOCOMMIT_BIND, db
+from heirwell.database import db, open_autocommit_connection
 
 logger = logging.getLogger(__name__)
 
@@ -17,13 +17,19 @@ NOTIFY_STATEMENT = text("SELECT pg_notify(:channel, payload) FROM unnest(:payloa
 
 
 class SignalChannel(StrEnum):
-    USER_CHANGED = "user_changed"
+    RECORDS_CHANGED = "records_changed"
+    ACCOUNT_CHANGED = "account_changed"
     SESSION_REVOKED = "session_revoked"
 
 
-def announce_change(user_id: UUID) -> None:
-    """Emit `changed` to the devices of `user_id` once the current transaction commits."""
-    _queue_signal(SignalChannel.USER_CHANGED, user_id)
+def announce_record_change(user_id: UUID) -> None:
+    """Tell the user's devices to pull records once the current transaction commits."""
+    _queue_signal(SignalChannel.RECORDS_CHANGED, user_id)
+
+
+def announce_account_change(user_id: UUID) -> None:
+    """Tell the user's devices to reload the account, entitlements and monitor after the commit."""
+    _queue_signal(SignalChannel.ACCOUNT_CHANGED, user_id)
 
 
 def announce_revocation(session_id: UUID) -> None:
@@ -41,7 +47,7 @@ def _send_pending_signals(session: Session) -> None:
     # NOTIFY inside the write transaction would hold a database-wide lock through its commit.
     for channel, payloads in session.info.pop(PENDING_SIGNALS_KEY, {}).items():
         try:
-            with db.engines[AUTOCOMMIT_BIND].connect() as connection:
+            with open_autocommit_connection() as connection:
                 connection.execute(NOTIFY_STATEMENT, {"channel": channel, "payloads": [*payloads]})
         except SQLAlchemyError:
             # The change is committed, and devices also pull on foreground and on reconnect.

@@ -7,7 +7,7 @@ from uuid import UUID
 from heirwell.auth.users import lock_user
 from heirwell.clock import get_current_time
 from heirwell.errors import ApiError, ErrorCode, InvalidFieldError
-from heirwell.live_updates.signals import announce_change
+from heirwell.live_updates.signals import announce_record_change
 from heirwell.records.changes import Change, ChangePage, RecordData, RecordKey
 from heirwell.records.enums import RecordType
 from heirwell.records.models import RecordRow, RecordVersion
@@ -87,7 +87,7 @@ def _filter_live_allocations(user_id: UUID, allocations: list[RecordData]) -> li
 
 def _publish_change(key: RecordKey, updated_at: datetime, data: RecordData | None) -> Change:
     revision = write_version(key, updated_at, is_deleted=data is None)
-    announce_change(key.user_id)
+    announce_record_change(key.user_id)
     return Change(key.type, key.id, revision, updated_at, data)
 
 

@@ -1,0 +1,1 @@
+"""Operator tasks: removal of expired data, and key rotation."""

@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 
-export function SearchField({ value, onChange, style }) {
+export function SearchField({ value, onChange, ...props }) {
   const { t } = useTranslation();
   const clearButton = (
     <IconButton
@@ -30,7 +30,7 @@ export function SearchField({ value, onChange, style }) {
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"
-      style={style}
+      {...props}
     />
   );
 }

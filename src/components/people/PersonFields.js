@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+
+import { RELATIONSHIPS } from '../../constants/records';
+import { isChildOrStepchild } from '../../lib/beneficiaryForm';
+import { BirthDateField } from '../BirthDateField';
+import { FormField } from '../FormField';
+import { ChipGroup, SwitchRow, TextField } from '../ui';
+
+const TYPICAL_CHILD_AGE = 10;
+
+export function FullNameField({ relationship, ...props }) {
+  const { t } = useTranslation('people');
+  return (
+    <FormField
+      name="fullName"
+      component={TextField}
+      label={t('fullName')}
+      hint={relationship === 'charity' ? t('charityNameHint') : t('fullNameHint')}
+      autoCapitalize="words"
+      autoCorrect={false}
+      // Autofill would offer the planner's own name.
+      autoComplete="off"
+      {...props}
+    />
+  );
+}
+
+export function RelationshipField({ relationships = RELATIONSHIPS, ...props }) {
+  const { t } = useTranslation('people');
+  const options = relationships.map((value) => ({
+    value,
+    label: t(`common:relationship.${value}`),
+  }));
+  return (
+    <FormField
+      name="relationship"
+      component={ChipGroup}
+      label={t('relationship')}
+      options={options}
+      {...props}
+    />
+  );
+}
+
+export function PersonBirthDateField({ relationship, ...props }) {
+  const typicalAge = isChildOrStepchild({ relationship }) ? TYPICAL_CHILD_AGE : undefined;
+  return <FormField name="dob" component={BirthDateField} typicalAge={typicalAge} {...props} />;
+}
+
+export function DeceasedField(props) {
+  const { t } = useTranslation('people');
+  return (
+    <FormField
+      name="isDeceased"
+      component={SwitchRow}
+      label={t('isDeceased')}
+      hint={t('isDeceasedHint')}
+      {...props}
+    />
+  );
+}

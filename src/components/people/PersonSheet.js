@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { getShortName } from '../../lib/names';
+import { Sheet } from '../ui';
+import { PersonForm, PersonFormFooter } from './PersonForm';
+import { usePersonForm } from './usePersonForm';
+
+/**
+ * Edits `person`, or adds someone without contact details. A preset `relationship` is not asked;
+ * `relationships` limits the choices. The caller unmounts it in `onSaved(id)` and in `onClose`.
+ */
+export function PersonSheet({
+  person,
+  relationship,
+  relationships,
+  canMarkDeceased,
+  title,
+  onSaved,
+  onClose,
+}) {
+  const { t } = useTranslation('people');
+  const form = usePersonForm({ person: person ?? { relationship }, onSaved, onClose });
+  const defaultTitle = person
+    ? t('editPerson', { name: getShortName(person) })
+    : t('addPerson', { context: relationship });
+
+  return (
+    <Sheet
+      title={title ?? defaultTitle}
+      onClose={form.requestClose}
+      footer={<PersonFormFooter form={form} />}
+    >
+      <PersonForm
+        form={form}
+        isRelationshipPreset={Boolean(relationship)}
+        relationships={relationships}
+        canMarkDeceased={canMarkDeceased}
+      />
+    </Sheet>
+  );
+}

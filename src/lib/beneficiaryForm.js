@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+import { RELATIONSHIPS } from '../constants/records';
+import { nameSchema } from './fieldSchemas';
+
+/** The will treats a minor differently from an adult, so it needs the age of these people. */
+export function isChildOrStepchild({ relationship }) {
+  return relationship === 'child' || relationship === 'stepchild';
+}
+
+export function isBirthDateRequired(person) {
+  return isChildOrStepchild(person) && !person.isDeceased;
+}
+
+// `when` makes zod run the rule although another field is invalid, so all errors show at once.
+function requireField(fieldName, message, isSatisfied) {
+  return z.refine(isSatisfied, { path: [fieldName], message, when: () => true });
+}
+
+/** The fields with which a person can be added outside the beneficiary editor. */
+export const personSchema = z
+  .object({
+    fullName: nameSchema,
+    relationship: z.enum(RELATIONSHIPS, 'choiceRequired'),
+    dob: z.string().nullable(),
+    isDeceased: z.boolean(),
+  })
+  .check(
+    requireField('dob', 'dobRequired', (person) => person.dob || !isBirthDateRequired(person)),
+  );
+
+export function getPersonFormValues({ fullName, relationship, dob, isDeceased }) {
+  return {
+    fullName: fullName ?? '',
+    relationship: relationship ?? null,
+    dob: dob ?? null,
+    isDeceased: Boolean(isDeceased),
+  };
+}
+
+/** Returns a beneficiary record in which no field contradicts another. */
+export function normalizeBeneficiary(fields) {
+  const isCharity = fields.relationship === 'charity';
+  const isDeceased = Boolean(fields.isDeceased) && !isCharity;
+  const hasContact = Boolean(fields.email || fields.phone);
+  return {
+    ...fields,
+    dob: isCharity ? null : fields.dob,
+    isDeceased,
+    notifiable: Boolean(fields.notifiable) && hasContact && !isDeceased,
+    formComplete: hasContact,
+  };
+}

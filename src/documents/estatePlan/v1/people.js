@@ -29,13 +29,19 @@ function formatContact({ isDeceased, phone, email }) {
   return [phone && formatPhone(phone), email].filter(Boolean).join(' · ') || 'No contact details';
 }
 
+function getSortRank({ roles }) {
+  if (roles.includes('executor')) return 0;
+  return roles.length > 0 ? 1 : 2;
+}
+
 export function renderPeople({ people }, terms) {
   const heading = html`<h2>People</h2>`;
   if (people.length === 0) return renderFactTable([['People', 'None listed.']], heading);
 
-  const peopleWithRoles = people.filter((person) => person.roles.length > 0);
-  const otherPeople = people.filter((person) => person.roles.length === 0);
-  const rows = [...peopleWithRoles, ...otherPeople].map((person) => [
+  const sortedPeople = [...people].sort(
+    (first, second) => getSortRank(first) - getSortRank(second),
+  );
+  const rows = sortedPeople.map((person) => [
     renderLines([html`<b>${person.fullName}</b>`, formatRelationship(person.relationship)]),
     renderLines([
       formatContact(person),

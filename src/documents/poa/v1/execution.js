@@ -10,11 +10,14 @@ import {
 import { html } from '../../shared/html';
 
 /** Renders the principal's signature and, where the state has witnesses, theirs. */
-export function renderSignatures({ legalName, witnessCount }, witnessParagraphs) {
+export function renderSignatures({ legalName, witnesses, witnessCount }, witnessParagraphs) {
   return [
     renderSignatureLine(`Signature of ${legalName}, principal`),
     witnessCount > 0 && [
-      html`<h2>Statement of ${witnessCount === 1 ? 'Witness' : 'Each Witness'}</h2>`,
+      html`<h2>
+        Statement of
+        ${witnessCount === 1 ? 'Witness' : 'Each Witness'}${witnesses === 'alternative' && ' (not needed with a notary)'}
+      </h2>`,
       witnessParagraphs.map((paragraph) => html`<p>${paragraph}</p>`),
       renderWitnessBlock(witnessCount),
     ],

@@ -55,8 +55,8 @@ export function renderOfficialFormPart(facts, { answerRows, notes }) {
     renderTitle(TITLE, `${STATE_NAMES[facts.region]} ${facts.title}`),
     html`<p class="notice">
       <b>This guide is not a power of attorney. Do not sign it.</b> The law of ${facts.state}
-      prescribes its own wording, and a look-alike may be void. Copy your answers onto the state’s
-      form, and sign that form.
+      prescribes its own wording, and a look-alike may be void. Copy your answers onto a form that
+      has the official wording, and sign that form.
     </p>`,
     renderSource(facts),
     renderAnswers(facts, answerRows),

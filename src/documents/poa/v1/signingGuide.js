@@ -2,20 +2,17 @@ import { formatList } from '../../../lib/names';
 import { getAgeOfMajority } from '../../shared/people';
 import { listAgents } from './clauses';
 
-function formatWitnesses({ witnessCount }) {
-  return witnessCount === 1 ? 'one witness' : 'two witnesses';
-}
-
-function formatSummary(facts) {
-  const witnesses = formatWitnesses(facts);
-  return {
-    notary: 'You need a notary.',
-    notary_recommended: 'Sign in front of a notary.',
-    notary_and_witnesses: `You need ${witnesses} and a notary.`,
-    notary_or_witnesses: `You need either ${witnesses} or a notary.`,
-    witnesses: `You need ${witnesses}. You don’t need a notary.`,
-    witnesses_recommended: `Sign in front of ${witnesses}. You don’t need a notary.`,
-  }[facts.execution];
+function formatSummary({ state, execution, witnessCount }) {
+  const witnesses = witnessCount === 1 ? 'one witness' : 'two witnesses';
+  const attendees = {
+    notary: 'a notary',
+    notary_recommended: 'a notary',
+    notary_and_witnesses: `${witnesses} and a notary`,
+    notary_or_witnesses: `${witnesses} or a notary`,
+    witnesses,
+    witnesses_recommended: witnesses,
+  };
+  return `In ${state}: sign with ${attendees[execution]}.`;
 }
 
 function listAttendees({ region, state, notary, witnesses, witnessCount }) {
@@ -33,19 +30,38 @@ function listAttendees({ region, state, notary, witnesses, witnessCount }) {
     recommended: `A notary public. The law of ${state} doesn’t require one, but banks and land records offices do. Bring photo ID.`,
     alternative:
       'A notary public, unless you use witnesses. Having both is safest. Bring photo ID.',
+    none: 'No notary is needed.',
   };
   return ['You.', witnessTexts[witnesses], notaryTexts[notary]].filter(Boolean);
 }
 
-function listSigningSteps(facts) {
-  const { legalName, notary, witnessCount } = facts;
-  const isEither = notary === 'alternative';
+function listPreparationSteps({ state, officialText, notary }, agentNames) {
   return [
-    `With everyone watching, sign in ink as ${legalName} and write the date.`,
-    witnessCount > 0 &&
-      `${witnessCount === 1 ? 'The' : 'Each'} witness${isEither ? ', if any,' : ''} reads the witness statement, then signs and fills in every line. No one leaves until all have signed.`,
+    officialText
+      ? `Fill in the form for ${state}, using the official form guide, and read every notice on it. Sign that form, not these pages.`
+      : 'Print every page on one side of the paper and read it through. To change anything, print a new copy.',
     notary !== 'none' &&
-      `The notary${isEither ? ', if any,' : ''} completes, signs and seals the certificate.`,
+      `Choose a notary who isn’t ${formatList(agentNames, 'or')}, and isn’t your relative, heir or caregiver.`,
+  ];
+}
+
+function listSigningSteps(
+  { legalName, officialText, notary, witnessCount },
+  { initialsStep, hasHipaaPart },
+) {
+  const qualifier = notary === 'alternative' ? ', if any,' : '';
+  const initialsSteps = officialText
+    ? ['With everyone in one room, initial or mark each of your choices.']
+    : ['With everyone in one room, initial the foot of every numbered page.', initialsStep];
+  return [
+    ...initialsSteps,
+    `With everyone watching, sign in ink as ${legalName}, and fill in the date and your details.`,
+    witnessCount > 0 &&
+      `${witnessCount === 1 ? 'The' : 'Each'} witness${qualifier} reads the witness statement, then signs and fills in every line. No one leaves until all have signed.`,
+    notary !== 'none' && `The notary${qualifier} completes, signs and seals the certificate.`,
+    hasHipaaPart &&
+      !officialText &&
+      'Sign and date the HIPAA Authorization on the last page. It needs no witness or notary.',
   ];
 }
 
@@ -55,42 +71,26 @@ function formatAcceptanceStep({ agent, alternateAgent }) {
 }
 
 /**
- * `content` is `{witnessRule, initialsStep, hasHipaaPart, stateSteps, afterwards}`. Only agents are
+ * `content` is `{witnessRule, initialsStep, hasHipaaPart, preparationSteps, afterwards}`. Only agents are
  * excluded by name: naming every relative would outdate a signed power whenever a person is added.
  */
 export function buildPoaSigningGuide(facts, content) {
-  const { title, state, officialText, witnessCount, notary } = facts;
+  const hasWitnesses = facts.witnessCount > 0;
   const agentNames = listAgents(facts).map((agent) => agent.fullName);
-  const preparationSteps = officialText
-    ? [
-        `Fill in the form for ${state}, using the official form guide. Sign that form, not these pages.`,
-        'Read every notice on the form, and initial or mark each of your choices.',
-      ]
-    : [
-        'Print every page on one side of the paper and read it. To change anything, print a new copy.',
-        'Initial the bottom of every numbered page.',
-        content.initialsStep,
-      ];
+  const steps = [
+    ...listPreparationSteps(facts, agentNames),
+    ...content.stateSteps,
+    ...listSigningSteps(facts, content),
+  ];
+  const acceptanceStep = facts.isAcceptanceRequired && formatAcceptanceStep(facts);
   return {
-    title: `How to sign your ${title}`,
+    title: `How to sign your ${facts.title}`,
     summary: formatSummary(facts),
     attendees: listAttendees(facts),
-    witnessRule: witnessCount > 0 ? content.witnessRule : null,
-    excludedWitnessNames: witnessCount > 0 ? agentNames : [],
-    steps: [
-      notary !== 'none' &&
-        `Choose a notary who is not your relative, and is not ${formatList(agentNames, 'or')}.`,
-      ...preparationSteps,
-      ...listSigningSteps(facts),
-      ...content.stateSteps,
-      content.hasHipaaPart &&
-        !officialText &&
-        'Sign and date the HIPAA Authorization on the last page. It needs no witness or notary.',
-    ].filter(Boolean),
-    afterwards: [
-      facts.isAcceptanceRequired && formatAcceptanceStep(facts),
-      ...content.afterwards,
-    ].filter(Boolean),
+    witnessRule: hasWitnesses ? content.witnessRule : null,
+    excludedWitnessNames: hasWitnesses ? agentNames : [],
+    steps: steps.filter(Boolean),
+    afterwards: [acceptanceStep, ...content.afterwards].filter(Boolean),
     citation: facts.citation,
   };
 }

@@ -5,8 +5,8 @@ import {
   renderSignatures,
 } from '../../poa/v1/execution';
 
-function formatDeclaration({ title, agentTitle }) {
-  return `I have read this ${title} and understand the powers that it gives my ${agentTitle}. I am of sound mind, and I sign it willingly, free of duress and undue influence, on the date written below.`;
+function formatDeclaration({ title, agent, agentTitle }) {
+  return `I have read this ${title} and understand the powers that it grants. I confirm that I appoint ${agent.fullName} as my ${agentTitle} on its terms. I am of sound mind, and I sign it willingly, free of duress and undue influence, on the date written below.`;
 }
 
 function formatAttestation({ legalName, title, witnessCount }) {

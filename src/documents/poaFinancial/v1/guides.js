@@ -3,16 +3,16 @@ import { GENERAL_POWER_TEXTS, listWithheldPowers } from './generalPowers';
 import { SPECIAL_POWER_TEXTS } from './specialPowers';
 
 const WITNESS_RULE =
-  'Nor may the notary; a spouse, partner or relative of you or of anyone you appoint; anyone who inherits from you; or your doctors, caregivers, care facility staff or their relatives. Neighbors and coworkers are good choices.';
+  'Don’t use anyone you appoint; the notary; a spouse, partner or relative of yours or of anyone you appoint; anyone who inherits from you; or your doctors, caregivers, care facility staff or their relatives. Neighbors and coworkers are good choices.';
 
 const FACILITY_AGENT_STEP =
   'Check that no one you appoint owns, runs or works at a care facility where you live, unless they are your spouse or next of kin.';
 
 const STATE_STEPS = {
   AZ: [
-    'You and the witness both take the notary’s oath. The witness also initials each special power, if any.',
+    'You and the witness will both take the notary’s oath. The witness must also initial each special power, if any.',
   ],
-  FL: ['Sign in person, not by video.'],
+  FL: ['Arrange to sign in person, not by video.'],
   NH: ['Sign on paper. New Hampshire doesn’t accept electronic signatures on this form.'],
   NV: [
     'If you live in a hospital, group home or care facility, attach a certificate of your competency from a physician, psychologist or advanced practice nurse.',
@@ -67,7 +67,7 @@ export function buildGuideContent(facts) {
     initialsStep:
       specialPowers.length > 0 &&
       'Initial the line beside each special power. A special power without your initials is not granted.',
-    stateSteps: STATE_STEPS[region] ?? [],
+    preparationSteps: STATE_STEPS[region] ?? [],
     afterwards: [
       !isAcceptanceRequired &&
         !officialText &&

@@ -9,12 +9,10 @@ export function buildInstructionsArticle({ instructions, agentTitle }) {
   return instructions && { title: 'Other Instructions', sections: [section] };
 }
 
-function formatGuardianNomination({ region, agent, alternateAgent }) {
+// Nominates by role, not by name, so that a divorce ends the nomination too.
+function formatGuardianNomination({ region, agentTitle }) {
   const office = region === 'LA' ? 'curator' : 'guardian or conservator';
-  const alternate = alternateAgent
-    ? ` or, if that person cannot serve, ${alternateAgent.fullName},`
-    : '';
-  return `I intend this document to make a court appointment unnecessary. If a court nevertheless appoints a ${office} of my person, I nominate ${agent.fullName}${alternate} for that office.`;
+  return `I intend this document to make a court appointment unnecessary. If a court nevertheless appoints a ${office} of my person, I nominate the person then entitled to serve as my ${agentTitle}.`;
 }
 
 export function buildGeneralProvisionsArticle(facts) {

@@ -27,6 +27,7 @@ const INCAPACITY_EXAMINERS = {
 
 export function buildAppointmentArticle(facts) {
   const { legalName, dob, region, state, agent, alternateAgent, agentTitle } = facts;
+  const fullTitle = facts.subtitle ? `${facts.title} (${facts.subtitle})` : facts.title;
   return {
     title: 'Appointment',
     sections: [
@@ -34,8 +35,7 @@ export function buildAppointmentArticle(facts) {
         title: `My ${agentTitle}`,
         text: html`I, <b>${legalName}</b>, the principal, born on ${formatLongDate(dob)}, and a
           resident of ${state}, appoint ${renderAgent(agent)} as my ${agentTitle} to make health
-          care decisions on my behalf. I intend this document to create a health care power of
-          attorney.`,
+          care decisions on my behalf. I intend this document to be my ${fullTitle}.`,
       },
       alternateAgent && {
         title: 'Alternate',
@@ -50,7 +50,7 @@ export function buildAppointmentArticle(facts) {
       },
       {
         title: 'Who may not serve',
-        text: `No one may act as my ${agentTitle} while treating me as a health care provider, or while the law of ${state} disqualifies that person as an owner, operator or employee of a provider or facility that cares for me, or for any other reason.`,
+        text: `No one may act as my ${agentTitle} while the law of ${state} disqualifies that person as my health care provider, as an owner, operator or employee of a provider or facility that cares for me, or for any other reason.`,
       },
       {
         title: 'Earlier appointments revoked',
@@ -90,7 +90,7 @@ export function buildEffectivenessArticle(facts) {
         text:
           region === 'MO'
             ? renderStatutoryDurability(facts)
-            : 'This power of attorney is durable. It shall not be affected by my subsequent incapacity or disability, or by lapse of time.',
+            : `This appointment is durable. This ${facts.title} shall not be affected by my subsequent incapacity or disability, or by lapse of time.`,
       },
       {
         title: 'My own decisions come first',

@@ -20,7 +20,7 @@ const STATE_SECTIONS = {
  */
 export function describeTreatmentChoice(choice, treatment, agentTitle) {
   const acknowledgment =
-    'I understand that this could or would allow me to die, and I intend this statement as clear and convincing evidence of my wishes.';
+    'I understand that withholding or withdrawing it could or would allow me to die, and I intend this statement as clear and convincing evidence of my wishes.';
   return {
     agent_decides: {
       summary: `My ${agentTitle} decides.`,
@@ -31,8 +31,8 @@ export function describeTreatmentChoice(choice, treatment, agentTitle) {
       text: `Even if ${END_OF_LIFE_CONDITION}, I want ${treatment} provided and continued, within generally accepted medical standards. My ${agentTitle} may not direct that it be withheld or withdrawn.`,
     },
     withhold: {
-      summary: `Withhold ${treatment} if ${END_OF_LIFE_CONDITION}.`,
-      text: `In either condition, I direct that ${treatment} be withheld or withdrawn, and I specifically authorize my ${agentTitle} to carry out that direction. ${acknowledgment}`,
+      summary: `Withhold ${treatment} if I am dying or permanently unconscious.`,
+      text: `If ${END_OF_LIFE_CONDITION}, and I cannot decide for myself, I direct that ${treatment} be withheld or withdrawn, and I specifically authorize my ${agentTitle} to carry out that direction. ${acknowledgment}`,
     },
   }[choice];
 }
@@ -74,7 +74,7 @@ export function buildLifeSupportArticle(facts) {
     sections: [
       {
         title: 'Definitions',
-        text: 'A “terminal condition” is an incurable and irreversible condition that is expected to cause my death within a relatively short time. I am “permanently unconscious” if I am in a coma or persistent vegetative state from which, to a reasonable degree of medical certainty, I will not recover. My attending physician shall confirm either condition in writing, with any second opinion that the law requires.',
+        text: 'A “terminal condition” is an incurable and irreversible condition that is expected to cause my death within a relatively short time, and in which life support would only prolong my dying. I am “permanently unconscious” if I am in a coma or persistent vegetative state from which, to a reasonable degree of medical certainty, I will not recover. My attending physician shall confirm either condition in writing, with any second opinion that the law requires.',
       },
       buildChoiceSection(
         'Life support',
@@ -94,7 +94,8 @@ export function buildLifeSupportArticle(facts) {
       STATE_SECTIONS[region],
       {
         title: 'Effect of my choices',
-        text: `My choices in this document are also instructions to my providers, and apply even if my ${agentTitle} cannot be reached. My initials confirm each choice, but a choice stands without them unless the law requires them.`,
+        text: (getReference) =>
+          `My choices in this document are also instructions to my providers, and apply even if my ${agentTitle} cannot be reached. In a situation that they do not address, ${getReference('powers')} applies. My initials confirm each choice, but a choice stands without them unless the law requires them.`,
       },
       {
         title: 'Comfort care',
@@ -109,6 +110,12 @@ export function buildDonationArticle({ organDonation, agentTitle }) {
   const choice = describeDonationChoice(organDonation, agentTitle);
   return {
     title: 'Organ Donation',
-    sections: [buildChoiceSection('Anatomical gift', 'This is my choice about donation.', choice)],
+    sections: [
+      buildChoiceSection(
+        'Anatomical gift',
+        'I make this choice under the Uniform Anatomical Gift Act or any similar law.',
+        choice,
+      ),
+    ],
   };
 }

@@ -14,10 +14,10 @@ const PERJURY_CLAUSES = {
   WY: ' under penalty of perjury under the laws of Wyoming',
 };
 
-export function buildSignatureArticle({ title, agentTitle }) {
+export function buildSignatureArticle({ title, agent, agentTitle }) {
   const section = {
     title: 'Declaration',
-    text: `I have read this ${title} and understand that it lets my ${agentTitle} make decisions of life and death for me. I am of sound mind, and I sign it willingly, free of duress and undue influence, on the date written below.`,
+    text: `I have read this ${title}. I confirm that I appoint ${agent.fullName} as my ${agentTitle} on its terms, and I understand that the role can include decisions of life and death. I am of sound mind, and I sign it willingly, free of duress and undue influence, on the date written below.`,
     // Idaho Code § 39-4510 makes the address and telephone number conditions of validity.
     content: renderField('My mailing address and telephone number'),
   };

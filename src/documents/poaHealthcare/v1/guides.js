@@ -3,11 +3,14 @@ import { describeDonationChoice, describeTreatmentChoice } from './endOfLife';
 import { HEALTHCARE_POWER_TEXTS, listWithheldPowers } from './powers';
 
 const WITNESS_RULE =
-  'Nor may a spouse, partner or relative of you or of anyone you appoint; anyone who inherits from you, is owed money by you or pays for your care; anyone who works in health care, at a care facility or for your insurer; or a relative of your providers. Choose neighbors or coworkers who know you.';
+  'Don’t use anyone you appoint; a spouse, partner or relative of yours or of anyone you appoint; anyone who inherits from you, is owed money by you or pays for your care; anyone who works in health care, at a care facility or for your insurer; or a relative of your providers. Choose neighbors or coworkers who know you.';
+
+const AGENT_ELIGIBILITY_STEP =
+  'Check that no one you appoint treats you or, unless they are your relative, works for your doctor or care facility.';
 
 const STATE_STEPS = {
   CA: [
-    'One of the witnesses also signs the additional statement. A notary attaches California’s own certificate.',
+    'One witness will need to sign twice: the second time under the additional statement. A notary attaches California’s own certificate.',
     'If you’re in a skilled nursing facility, a state ombudsman or patient advocate must also sign, even if you use a notary.',
   ],
   CT: [
@@ -76,11 +79,10 @@ export function buildGuideContent({ region, agent, effectiveCondition }) {
   return {
     witnessRule: WITNESS_RULE,
     initialsStep: `Initial the line beside each of your choices: ${earlyStart}life support, tube feeding and organ donation.`,
-    stateSteps: STATE_STEPS[region] ?? [],
+    preparationSteps: [AGENT_ELIGIBILITY_STEP, ...(STATE_STEPS[region] ?? [])],
     afterwards: [
       `Give a complete copy to ${agent.fullName}, and talk through your wishes, including tube feeding.`,
       'Ask your doctor to add a copy to your medical record. Keep the original where it’s easy to find, not in a safe deposit box.',
-      'Name someone else if a person you appointed treats you, or works for your doctor or care facility and isn’t your relative.',
     ],
   };
 }

@@ -44,6 +44,7 @@ export function buildPowersArticle(facts) {
     (power) => `My ${agentTitle} may not ${HEALTHCARE_POWER_TEXTS[power].withheldActs}.`,
   );
   return {
+    id: 'powers',
     title: 'Powers',
     sections: [
       {

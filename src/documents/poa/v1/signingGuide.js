@@ -79,7 +79,7 @@ export function buildPoaSigningGuide(facts, content) {
   const agentNames = listAgents(facts).map((agent) => agent.fullName);
   const steps = [
     ...listPreparationSteps(facts, agentNames),
-    ...content.stateSteps,
+    ...content.preparationSteps,
     ...listSigningSteps(facts, content),
   ];
   const acceptanceStep = facts.isAcceptanceRequired && formatAcceptanceStep(facts);

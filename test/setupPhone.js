@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { i18n } from '../src/locales/i18n';
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
@@ -32,3 +34,8 @@ jest.useFakeTimers();
 afterEach(() => {
   jest.clearAllTimers();
 });
+
+// A text key that is built at run time cannot be checked statically.
+i18n.options.parseMissingKeyHandler = (key) => {
+  throw new Error(`Missing text key "${key}"`);
+};

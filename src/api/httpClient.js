@@ -4,12 +4,19 @@ import { ApiError } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
+// A response without this header came from something else, such as a proxy or a captive portal.
+function getServerTime(response) {
+  return response?.headers['x-server-time'];
+}
+
 // The axios error is not kept as `cause`, because it holds the request body and the token.
 function convertToApiError({ code, response }) {
-  if (!response) return new ApiError({ code: code === 'ETIMEDOUT' ? 'timeout' : 'unreachable' });
+  if (!getServerTime(response)) {
+    return new ApiError({ code: code === 'ETIMEDOUT' ? 'timeout' : 'unreachable' });
+  }
   return new ApiError({
     status: response.status,
-    // A reverse proxy's error page, or an error read as binary, has no code.
+    // The error of a file download is read as binary, and so has no code.
     code: response.data?.code ?? 'unexpected_response',
     fieldErrors: response.data?.fieldErrors,
   });
@@ -25,11 +32,10 @@ export function createHttpClient({ baseUrl, token, signal, onServerTime }) {
     transitional: { clarifyTimeoutError: true },
   });
   client.interceptors.response.use(
-    ({ data, headers }) => {
-      // A 200 without this header came from something else, such as a captive portal.
-      if (!headers['x-server-time']) throw new ApiError({ code: 'unreachable' });
-      onServerTime?.(Date.parse(headers['x-server-time']));
-      return data;
+    (response) => {
+      if (!getServerTime(response)) throw new ApiError({ code: 'unreachable' });
+      onServerTime?.(Date.parse(getServerTime(response)));
+      return response.data;
     },
     (error) => Promise.reject(convertToApiError(error)),
   );

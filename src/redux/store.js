@@ -2,6 +2,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
 import { accountSlice } from './accountSlice';
 import { deviceSlice } from './deviceSlice';
+import { lockSlice } from './lockSlice';
 import { recordsSlice } from './recordsSlice';
 import { sessionSlice } from './sessionSlice';
 import { syncSlice } from './syncSlice';
@@ -9,7 +10,14 @@ import { syncSlice } from './syncSlice';
 /** Thunks receive `{services, syncSession}`; `syncSession` is null while nobody is signed in. */
 export function createStore(services) {
   return configureStore({
-    reducer: combineSlices(accountSlice, deviceSlice, recordsSlice, sessionSlice, syncSlice),
+    reducer: combineSlices(
+      accountSlice,
+      deviceSlice,
+      lockSlice,
+      recordsSlice,
+      sessionSlice,
+      syncSlice,
+    ),
     devTools: false,
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({

@@ -1,5 +1,7 @@
 // In-memory implementations of the services that hold state. They need no React Native preset.
 
+import { createMemoryFiles, createMemoryPrint } from './documentServices';
+
 export const TEST_TIME = '2027-01-09T18:00:00.000Z';
 
 /** A clock that advances 1 ms per reading, so that consecutive stamps differ as real ones do. */
@@ -62,7 +64,9 @@ export function createMemoryServices({ createApi, clock }) {
     clock,
     createApi,
     createId: createSequentialId,
+    files: createMemoryFiles(),
     openPdfDirectory: createMemoryPdfDirectories(),
+    print: createMemoryPrint(),
     tokenStore: createMemoryTokenStore(),
   };
 }

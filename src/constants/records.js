@@ -40,3 +40,5 @@ export const ASSET_TYPES = [
 export const TRANSFER_METHODS = ['will', 'beneficiary_designation', 'joint_ownership', 'trust'];
 
 export const DOCUMENT_TYPES = ['will', 'poa_financial', 'poa_healthcare', 'estate_plan'];
+
+export const PAID_DOCUMENT_TYPES = ['poa_financial', 'poa_healthcare', 'estate_plan'];

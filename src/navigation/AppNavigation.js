@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ErrorBoundary, FailureView } from '../components/ErrorBoundary';
 import { DialogProvider, ToastContainer } from '../components/ui';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
+import { useBillingRefresh } from '../hooks/useBillingRefresh';
 import { useServices } from '../hooks/useServices';
 import { selectSessionStatus } from '../redux/sessionSlice';
 import { restoreSession } from '../redux/sessionThunks';
@@ -25,6 +26,7 @@ export function AppNavigation() {
   const sessionStatus = useSelector(selectSessionStatus);
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   useAppLifecycle();
+  useBillingRefresh();
 
   useEffect(() => {
     if (sessionStatus !== 'restoring') systemUi.hideSplashScreen();

@@ -7,7 +7,8 @@ import { createDeviceStorage } from '../sync/jsonStorage';
 export const deviceSlice = createSlice({
   name: 'device',
   // themePreference: system, light or dark.
-  initialState: { currentDate: null, themePreference: 'system' },
+  // purchaserId: the user whose purchase the server has not recorded yet.
+  initialState: { currentDate: null, purchaserId: null, themePreference: 'system' },
   reducers: {
     deviceChanged: (state, { payload }) => {
       Object.assign(state, payload);

@@ -3,13 +3,17 @@ import { PROFILE_ID } from '../constants/records';
 import { SaveError } from '../sync/SaveError';
 import { selectProfile } from './recordSelectors';
 
+export function assertRecordSize(data) {
+  if (new TextEncoder().encode(JSON.stringify(data)).length > MAX_RECORD_BYTES) {
+    throw new SaveError('payload_too_large');
+  }
+}
+
 function assertWithinLimits(dataById, { type, id, data }) {
   if (!dataById[id] && Object.keys(dataById).length >= (MAX_RECORD_COUNTS[type] ?? Infinity)) {
     throw new SaveError(`${type}_limit_reached`);
   }
-  if (new TextEncoder().encode(JSON.stringify(data)).length > MAX_RECORD_BYTES) {
-    throw new SaveError('payload_too_large');
-  }
+  assertRecordSize(data);
 }
 
 /** Replaces the record, or creates it when it has no `id`. Resolves to the id once stored. */

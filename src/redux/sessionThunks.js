@@ -74,6 +74,7 @@ export function endSession({ shouldDeleteData, endReason }) {
       if (shouldDeleteData) await syncSession.deleteLocalData();
       await createDeviceStorage(services.asyncStorage).removeValue('userId');
       await services.tokenStore.deleteToken();
+      await services.files.deleteTemporaryFiles();
     } finally {
       dispatch(sessionEnded(endReason));
     }

@@ -1,6 +1,7 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
 import { accountSlice } from './accountSlice';
+import { billingSlice } from './billingSlice';
 import { deviceSlice } from './deviceSlice';
 import { lockSlice } from './lockSlice';
 import { recordsSlice } from './recordsSlice';
@@ -12,6 +13,7 @@ export function createStore(services) {
   return configureStore({
     reducer: combineSlices(
       accountSlice,
+      billingSlice,
       deviceSlice,
       lockSlice,
       recordsSlice,

@@ -63,7 +63,9 @@ export async function openSyncSession({ services, userId, token, listeners }) {
     requestFullSync,
     hasPulled: changeFeed.hasPulled,
     updateAccount: accountCache.updateAccount,
+    hasPdf: pdfDirectory.hasFile,
     loadPdfUri: pdfStore.loadPdfUri,
+    readPdf: pdfDirectory.readFile,
 
     async saveRecord(record) {
       await recordStore.saveRecord(record);

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
  * Connects a field `component` to react-hook-form. A schema's error message is a key of
  * locales/en/validation.json.
  */
-export function FormField({ control, name, component: Field, ...props }) {
+export function FormField({ control, name, rules, component: Field, ...props }) {
   const { t } = useTranslation('validation');
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
-  } = useController({ control, name });
+  } = useController({ control, name, rules });
 
   return (
     <Field

@@ -51,3 +51,14 @@ export function formatMoney(amount, currency = 'USD') {
   const hasCents = parseHundredths(amount) % 100 !== 0;
   return getFormatter(currency, hasCents ? 2 : 0).format(Number(amount));
 }
+
+/** Returns "$" for USD and "CA$" for CAD. Hermes lacks `formatToParts` on iOS. */
+export function getCurrencySymbol(currency) {
+  return formatMoney('0', currency).replace(/[\d\s]/g, '');
+}
+
+/** Formats valid typed text with group separators and no symbol, and returns other text as is. */
+export function formatAmountInput(text) {
+  const { value } = parseMoneyInput(text);
+  return value ? formatMoney(value, 'USD').replace('$', '') : text;
+}

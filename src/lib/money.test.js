@@ -1,4 +1,4 @@
-import { formatMoney, parseMoneyInput } from './money';
+import { formatAmountInput, formatMoney, getCurrencySymbol, parseMoneyInput } from './money';
 
 describe('parseMoneyInput', () => {
   it.each([
@@ -35,4 +35,21 @@ describe('formatMoney', () => {
   it('shows other cents in the given currency', () => {
     expect(formatMoney('12.50', 'EUR')).toBe('€12.50');
   });
+});
+
+it.each([
+  ['$1250000', '1,250,000'],
+  ['1250,5', '1,250.50'],
+  ['1.250', '1.250'],
+  ['', ''],
+])('formats the input "%s" as "%s"', (text, expectedText) => {
+  expect(formatAmountInput(text)).toBe(expectedText);
+});
+
+it.each([
+  ['USD', '$'],
+  ['CAD', 'CA$'],
+  ['CHF', 'CHF'],
+])('returns the symbol of %s', (currency, expectedSymbol) => {
+  expect(getCurrencySymbol(currency)).toBe(expectedSymbol);
 });

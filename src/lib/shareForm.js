@@ -30,6 +30,13 @@ export function parseValidShares(rows) {
     .filter((share) => share.percent);
 }
 
+/** Returns the percentage that `rows` leave unassigned, or null when none remains. */
+export function getUnassignedPercent(rows) {
+  const shares = parseValidShares(rows);
+  const remainder = FULL_SHARE - sumShares(shares);
+  return remainder < 0 || isAllocationComplete(shares) ? null : formatHundredths(remainder);
+}
+
 export function splitRowsEvenly(rows) {
   const percents = calculateEvenShares(rows.length);
   return rows.map((row, index) => ({ ...row, percent: percents[index] }));
@@ -43,6 +50,5 @@ function isEvenSplit(rows) {
 /** Keeps an even split even. Otherwise the new row takes the unassigned remainder, if any. */
 export function appendShareRow(rows, beneficiaryId) {
   if (isEvenSplit(rows)) return splitRowsEvenly([...rows, { beneficiaryId }]);
-  const remainder = FULL_SHARE - sumShares(parseValidShares(rows));
-  return [...rows, { beneficiaryId, percent: remainder > 0 ? formatHundredths(remainder) : '' }];
+  return [...rows, { beneficiaryId, percent: getUnassignedPercent(rows) ?? '' }];
 }

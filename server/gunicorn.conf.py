@@ -6,6 +6,8 @@ bind = f"{os.environ.get('HOST', '127.0.0.1')}:{os.environ.get('PORT', '8000')}"
 workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
 # Each device holds a WebSocket open, which would occupy a whole thread in another worker class.
 worker_class = "gevent"
+# Two instances on one host would compete for the same control socket path.
+control_socket_disable = True
 
 
 def post_worker_init(worker: Any) -> None:

@@ -4,6 +4,8 @@ A module changes the app by overriding the `settings` or `services` fixture.
 """
 
 import os
+import socket
+from datetime import UTC, datetime, timedelta
 
 import flask_migrate
 import pytest
@@ -51,6 +53,14 @@ def database(migrated_engine):
         tables = reversed(Base.metadata.sorted_tables)
         connection.exec_driver_sql(";".join(f"DELETE FROM {table.name}" for table in tables))
         yield connection
+
+
+@pytest.fixture
+def unreachable_database_url():
+    # A bound socket that does not listen refuses every connection.
+    with socket.socket() as bound_socket:
+        bound_socket.bind(("127.0.0.1", 0))
+        yield f"postgresql://127.0.0.1:{bound_socket.getsockname()[1]}/heirwell"
 
 
 @pytest.fixture
@@ -120,3 +130,10 @@ def device(app):
 @pytest.fixture
 def other_user_device(app):
     return Device.sign_in(app, "omar@example.com")
+
+
+@pytest.fixture
+def advance_real_time(time_machine):
+    """Return a function that moves the system time, by the keyword arguments of timedelta."""
+    time_machine.move_to(datetime.now(UTC))
+    return lambda **duration: time_machine.shift(timedelta(**duration))

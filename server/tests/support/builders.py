@@ -62,3 +62,7 @@ def build_signed_copy(**overrides):
         "pdfFileKey": "signed-will",
         **overrides,
     }
+
+
+def build_pdf(text="Last Will and Testament"):
+    return f"%PDF-1.7\n{text}".encode()

@@ -1,0 +1,58 @@
+from unittest.mock import Mock
+from uuid import UUID
+
+import pytest
+from sqlalchemy import select
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+
+from heirwell.database import db
+from heirwell.live_updates.signals import announce_record_change
+from tests.support.builders import build_asset, build_stamp
+
+
+@pytest.fixture
+def count_notifications(database):
+    notifications = database.connection.notifies
+    notifications.clear()
+    database.exec_driver_sql("LISTEN records_changed")
+
+    def count():
+        database.execute(select(1))
+        return len(notifications)
+
+    yield count
+    database.exec_driver_sql("UNLISTEN *")
+
+
+def test_signal_is_sent_only_after_the_commit(app, count_notifications):
+    with app.app_context():
+        announce_record_change(UUID(int=1))
+        count_before_commit = count_notifications()
+        db.session.commit()
+
+    assert (count_before_commit, count_notifications()) == (0, 1)
+
+
+def test_rollback_discards_the_signal(app, count_notifications):
+    with app.app_context():
+        db.session.execute(select(1))
+        announce_record_change(UUID(int=1))
+        db.session.rollback()
+        db.session.commit()
+
+    assert count_notifications() == 0
+
+
+def test_losing_save_sends_no_signal(device, count_notifications):
+    device.save_record("asset", "house", build_asset(), build_stamp(2))
+
+    device.save_record("asset", "house", build_asset(), build_stamp(1))
+
+    assert count_notifications() == 1
+
+
+def test_failed_signal_does_not_fail_the_committed_save(device, monkeypatch):
+    target = "heirwell.live_updates.signals.open_autocommit_connection"
+    monkeypatch.setattr(target, Mock(side_effect=PoolTimeoutError))
+
+    assert device.put_record("asset", "house", build_asset()).status_code == 200

@@ -1,1 +1,1 @@
-"""Operator tasks: removal of expired data, and key rotation."""
+"""Operator tasks: removal of expired data, key rotation and recovery from a backup."""

@@ -17,12 +17,12 @@ export function renderHipaaPart(facts, { information, purpose }) {
     'or',
   );
   const paragraphs = Object.entries({
-    'Who may disclose': `I, ${legalName}, authorize every physician, hospital, pharmacy, health plan and other covered entity that has treated me or paid for my care to disclose the information described below, under 45 C.F.R. § 164.508.`,
+    'Who may disclose': `I, ${legalName}, authorize every physician, hospital, pharmacy, health plan and other covered entity that treats me or pays for my care, at any time, to disclose the information described below, under 45 C.F.R. § 164.508.`,
     'Who may receive': `The information may be given to ${recipients}, whom I have named in my ${title}.`,
     Information: information,
     Purpose: `The disclosure is at my request, ${purpose}.`,
     Duration:
-      'This authorization takes effect when I sign it, is not affected by my later incapacity, and expires one year after my death.',
+      'This authorization takes effect when I sign it, is not affected by my later incapacity, and expires one year after my death. It ends sooner for a person whose appointment I revoke, or whose appointment is ended by an action for divorce or separation.',
     Revocation:
       'I may revoke this authorization at any time by giving written notice to the provider or plan. Revocation does not affect a disclosure already made in reliance on it.',
     'No conditions':

@@ -23,7 +23,7 @@ export function buildAppointmentArticle({ legalName, state, agent, alternateAgen
       },
       {
         title: 'Earlier powers revoked',
-        text: 'I revoke every power of attorney over my property or finances that I signed before this one. I do not revoke any health care power of attorney, living will or other advance directive.',
+        text: 'As of my signing, I revoke every power of attorney over my property or finances that I signed before this one. I do not revoke any health care power of attorney, living will or other advance directive.',
       },
     ],
   };

@@ -67,13 +67,16 @@ export function buildGuideContent(facts) {
     initialsStep:
       specialPowers.length > 0 &&
       'Initial the line beside each special power. A special power without your initials is not granted.',
-    preparationSteps: STATE_STEPS[region] ?? [],
+    preparationSteps: [
+      notary === 'alternative' &&
+        'Use a notary if you can. Banks and land records offices may refuse it without one.',
+      ...(STATE_STEPS[region] ?? []),
+    ],
     afterwards: [
       !isAcceptanceRequired &&
         !officialText &&
         `Ask ${agent.fullName} to sign the acceptance. That can be on a later day.`,
-      notary === 'alternative' &&
-        'Banks and land records offices may refuse it unless a notary has signed.',
+
       `Keep the original where ${agent.fullName} can get it. Give your bank a copy now, and ask if it needs anything else.`,
       'Tell anyone named in an earlier financial power of attorney, in writing, that it is revoked.',
       STATE_REMINDERS[region],

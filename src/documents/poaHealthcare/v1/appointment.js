@@ -4,6 +4,7 @@ import { html } from '../../shared/html';
 
 const STATUTORY_BASES = {
   LA: 'This document is a mandate, and is the express authority to make health care decisions that Louisiana Civil Code article 2997 requires.',
+  MI: 'I make this designation as the patient under MCL 700.5506 to 700.5515. It concerns my care, custody, and medical and mental health treatment. I do not waive my right to revoke it.',
   // Oklahoma's health care power alone does not reach life support or tube feeding.
   OK: 'This document is both a power of attorney for health care and an advance directive for health care under 63 O.S. § 3101.4. I make it as declarant, and I also appoint my agent as my health care proxy under the Oklahoma Advance Directive Act.',
   TN: 'This document is an advance directive under the Tennessee Health Care Decisions Act.',
@@ -20,7 +21,7 @@ const STATUTORY_STARTS = {
 };
 
 const INCAPACITY_EXAMINERS = {
-  MI: 'my attending physician and another physician or a licensed psychologist',
+  MI: 'my attending physician and another physician or a licensed psychologist or, for mental health treatment, by a physician and a mental health practitioner',
   MO: 'two licensed physicians',
   OK: 'my attending physician and another physician',
 };

@@ -74,14 +74,14 @@ const OFFICIAL_FORM_NOTES = {
   ],
 };
 
-export function buildGuideContent({ region, agent, effectiveCondition }) {
+export function buildGuideContent({ region, effectiveCondition }) {
   const earlyStart = effectiveCondition === 'on_incapacity' ? '' : 'when it starts, ';
   return {
     witnessRule: WITNESS_RULE,
     initialsStep: `Initial the line beside each of your choices: ${earlyStart}life support, tube feeding and organ donation.`,
     preparationSteps: [AGENT_ELIGIBILITY_STEP, ...(STATE_STEPS[region] ?? [])],
     afterwards: [
-      `Give a complete copy to ${agent.fullName}, and talk through your wishes, including tube feeding.`,
+      'Give a complete copy to each person you appointed, and talk through your wishes, including tube feeding.',
       'Ask your doctor to add a copy to your medical record. Keep the original where it’s easy to find, not in a safe deposit box.',
     ],
   };

@@ -10,7 +10,7 @@ import { parseMoneyInput } from './money';
 // Pasted text can hold control characters and lone surrogates, which the server refuses.
 const UNSTORABLE_CHARACTERS = /[\u0000-\u0008\u000b-\u001f\u007f]|\p{Surrogate}/gu;
 
-function cleanText(text) {
+export function cleanText(text) {
   return text.replace(UNSTORABLE_CHARACTERS, '').trim();
 }
 

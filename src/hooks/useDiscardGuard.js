@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useDialog } from '../components/ui';
 
-/** Asks before the back button, Android back or the iOS swipe discards unsaved edits. */
-export function useDiscardGuard(hasUnsavedEdits) {
+/** Returns `confirmDiscard()`, which resolves to true if the user discards the unsaved edits. */
+export function useDiscardDialog() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const showDialog = useDialog();
 
-  usePreventRemove(hasUnsavedEdits, async ({ data }) => {
-    const shouldDiscard = await showDialog({
+  return () =>
+    showDialog({
       icon: 'create',
       tone: 'warning',
       title: t('discard.title'),
@@ -18,6 +17,14 @@ export function useDiscardGuard(hasUnsavedEdits) {
       cancelLabel: t('discard.cancel'),
       actions: [{ label: t('discard.confirm'), variant: 'danger' }],
     });
-    if (shouldDiscard) navigation.dispatch(data.action);
+}
+
+/** Asks before the back button, Android back or the iOS swipe discards unsaved edits. */
+export function useDiscardGuard(hasUnsavedEdits) {
+  const navigation = useNavigation();
+  const confirmDiscard = useDiscardDialog();
+
+  usePreventRemove(hasUnsavedEdits, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 }

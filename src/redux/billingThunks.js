@@ -9,7 +9,7 @@ import {
   selectHasPendingPurchase,
 } from './billingSlice';
 import { deviceChanged } from './deviceSlice';
-import { callApi } from './sessionThunks';
+import { callApi, requestSync } from './sessionThunks';
 
 export function checkEntitlementExpiry() {
   return (dispatch, getState, { services }) => {
@@ -52,6 +52,8 @@ function redeemPurchases(purchases) {
       }
     } catch (error) {
       if (error.isRejection) await dispatch(clearPendingPurchase());
+      // Sync retries with backoff, and its recovery refreshes billing.
+      else dispatch(requestSync());
       throw error;
     }
     await dispatch(clearPendingPurchase());

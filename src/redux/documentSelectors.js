@@ -8,6 +8,7 @@ import {
   listDocumentChanges,
   validatePlan,
 } from '../documents';
+import { getWizardProgress } from '../documents/questions';
 import { selectEntitlementStatus } from './billingSlice';
 import { selectCurrentDate } from './deviceSlice';
 import { selectPlan, selectProfile, selectRecord, selectSignedCopies } from './recordSelectors';
@@ -32,6 +33,8 @@ export function selectGeneratedDocument(state, type) {
 export const selectDocumentStatus = createSelector(PIPELINE_INPUTS, getDocumentStatus);
 
 export const selectFindings = createSelector(PIPELINE_INPUTS, validatePlan);
+
+export const selectWizardProgress = createSelector(PIPELINE_INPUTS, getWizardProgress);
 
 export function selectIsDocumentBlocked(state, type) {
   return selectFindings(state, type).some((finding) => finding.isBlocking);

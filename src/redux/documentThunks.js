@@ -132,10 +132,11 @@ export function loadDocumentPdf(version) {
   };
 }
 
-/** Records that the generated `document` was signed. No later edit of the document changes it. */
-export function createSignedCopy(document, { signedOn, originalLocation }) {
-  const { type, templateVersion, inputSnapshot, pdfFileKey } = document;
+/** Records that `version` was signed. No later edit of the document changes this record. */
+export function saveSignedCopy(version, { id, signedOn, originalLocation }) {
+  const { type, templateVersion, inputSnapshot, pdfFileKey } = version;
   return saveRecord('signed_copy', {
+    id,
     documentType: type,
     signedOn,
     originalLocation,

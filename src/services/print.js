@@ -1,8 +1,9 @@
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 const MARGIN_POINTS = 72;
+const IOS_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
 
 // Both give US Letter, one-inch margins and 12-point text.
 const PAGE_SETUP = Platform.select({
@@ -22,32 +23,6 @@ const PAGE_SETUP = Platform.select({
   android: { css: '@page{size:letter;margin:1in}', options: { textZoom: 100 } },
 });
 
-async function printOnIos(uri) {
-  try {
-    await printAsync({ uri });
-  } catch (error) {
-    const isCancelled = error.code === 'ERR_PRINT_INCOMPLETE';
-    if (!isCancelled) throw error;
-  }
-}
-
-// printAsync resolves before the dialog opens. The dialog is another activity, so it has closed
-// once the app is active again.
-async function printOnAndroid(uri) {
-  let subscription;
-  const dialogClosed = new Promise((resolve) => {
-    subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') resolve();
-    });
-  });
-  try {
-    await printAsync({ uri });
-    await dialogClosed;
-  } finally {
-    subscription.remove();
-  }
-}
-
 export const print = {
   /** Resolves to the bytes of `html` as a PDF. */
   async printHtml(html) {
@@ -63,6 +38,12 @@ export const print = {
     }
   },
 
-  /** Opens the system's print dialog for the PDF at `uri`. Resolves when it closes, also on cancel. */
-  printPdf: Platform.select({ ios: printOnIos, android: printOnAndroid }),
+  /** Opens the system's print dialog for the PDF at `uri`. Cancelling it is not a failure. */
+  async printPdf(uri) {
+    try {
+      await printAsync({ uri });
+    } catch (error) {
+      if (error.code !== IOS_CANCELLED_CODE) throw error;
+    }
+  },
 };

@@ -1,0 +1,35 @@
+import { File } from 'expo-file-system';
+
+import { openPdfDirectory } from './pdfDirectory';
+
+const directory = openPdfDirectory('elena');
+
+afterEach(() => directory.deleteAllFiles());
+
+it("stores a PDF in the user's own directory", async () => {
+  await directory.writeFile('will', Uint8Array.of(1, 2));
+
+  expect(await directory.readFile('will')).toEqual(Uint8Array.of(1, 2));
+  expect(await directory.getFileUri('will')).toBe('file:///mock/document/pdfs/elena/will.pdf');
+});
+
+it('leaves no truncated PDF when a write fails', async () => {
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(function writePartially() {
+    this.create();
+    throw new Error('No space left on device');
+  });
+
+  await expect(directory.writeFile('will', Uint8Array.of(1, 2))).rejects.toThrow('No space left');
+  expect(await directory.hasFile('will')).toBe(false);
+});
+
+it("deletes one user's files and keeps another's", async () => {
+  const otherDirectory = openPdfDirectory('david');
+  await directory.writeFile('will', Uint8Array.of(1));
+  await otherDirectory.writeFile('will', Uint8Array.of(2));
+
+  await directory.deleteAllFiles();
+
+  expect(await directory.hasFile('will')).toBe(false);
+  expect(await otherDirectory.hasFile('will')).toBe(true);
+});

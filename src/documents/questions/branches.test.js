@@ -1,0 +1,133 @@
+import blendedFlorida from '../../../dev/plans/blended-florida.json';
+import familyColorado from '../../../dev/plans/family-colorado.json';
+import partnersNewYork from '../../../dev/plans/partners-new-york.json';
+import widowOhio from '../../../dev/plans/widow-ohio.json';
+import { buildBeneficiary, buildPlan } from '../../../test/builders';
+import { renderDocumentText } from '../../../test/documentText';
+import { updateProfile } from '../../../test/planEdits';
+import {
+  autosaveStep,
+  getCurrentStep,
+  getErrorKey,
+  openWizard,
+  submitStep,
+} from '../../../test/wizardSteps';
+import { i18n } from '../../locales/i18n';
+import { createChangePosition, getStepText, listOutcomes, NO_PERSON, REVIEW_STEP_ID } from '.';
+
+const DEFECT_PATTERN = /undefined|\bnull\b|\bfalse\b|NaN|\[object|\{\{|\w [,.;]|\(\)|“”/;
+
+const singleLouisiana = updateProfile(
+  buildPlan({ beneficiaries: [buildBeneficiary({ relationship: 'friend' })] }),
+  { region: 'LA' },
+);
+
+/** Returns every option of a choice, and an empty and a filled input for any other field. */
+function listInputs(field, context) {
+  const optionValues = field.listOptions?.(context).map((option) => option.value) ?? [];
+  const beneficiaryId = context.plan.beneficiaries.findLast((person) => !person.isDeceased).id;
+  return {
+    amount: ['', '500'],
+    bequests: [[], optionValues],
+    cashGifts: [[], [{ beneficiaryId, amount: '2,500' }]],
+    checklist: [[], optionValues.slice(0, 1), optionValues],
+    choice: optionValues,
+    date: [null, '2027-03-01'],
+    family: [null],
+    person: [null, ...optionValues.slice(0, 1), ...(field.isOptional ? [NO_PERSON] : [])],
+    shares: [[{ beneficiaryId, percent: '60' }], [{ beneficiaryId, percent: '100' }]],
+    text: ['', 'Call Ana first.'],
+  }[field.kind];
+}
+
+function listValueCombinations(wizard) {
+  return getCurrentStep(wizard).fields.reduce(
+    (combinations, field) =>
+      combinations.flatMap((values) =>
+        (field.isVisible?.(values, wizard.context) ?? true)
+          ? listInputs(field, wizard.context).map((input) => ({ ...values, [field.name]: input }))
+          : [values],
+      ),
+    [{}],
+  );
+}
+
+/** Yields the state at the end of each branch: Review, or a step whose input Next refuses. */
+function* followBranches(wizard) {
+  if (wizard.position.stepId === REVIEW_STEP_ID) {
+    yield wizard;
+    return;
+  }
+  for (const values of listValueCombinations(wizard)) {
+    if (getErrorKey(wizard, values)) yield autosaveStep(wizard, values);
+    else yield* followBranches(submitStep(wizard, values));
+  }
+}
+
+function listDocumentDefects({ type, plan }) {
+  const text = Object.values(renderDocumentText(type, plan)).join('\n');
+  const brokenReferences = [...text.matchAll(/\b(?:Section (\d+\.\d+)|(Article \d\d?))\b/g)]
+    .filter(([, section, article]) => !text.includes(section ? `\n${section} ` : `\n${article}. `))
+    .map(([reference]) => reference);
+  return [...text.split('\n').filter((line) => DEFECT_PATTERN.test(line)), ...brokenReferences];
+}
+
+// Next refuses whatever would block, so only a branch that ends before Review may be blocked.
+function listBranchDefects({ context, position }) {
+  const blockingCodes = context.findings.filter((item) => item.isBlocking).map(({ code }) => code);
+  if (blockingCodes.length === 0) return listDocumentDefects(context);
+  return position.stepId === REVIEW_STEP_ID ? blockingCodes : [];
+}
+
+function listTextDefects(wizard) {
+  const { context } = wizard;
+  const { textKey: stepKey, params: stepParams } = getStepText(getCurrentStep(wizard), context);
+  return [
+    { textKey: `${stepKey}.title`, params: stepParams },
+    ...listOutcomes(context).flatMap(({ title, detail }) => [title, detail]),
+  ]
+    .map(({ textKey, params }) =>
+      i18n.t(textKey, {
+        ...context.terms,
+        ...params,
+        items: 'Taxes',
+        context: context.type,
+        defaultValue: `${textKey} is undefined`,
+      }),
+    )
+    .filter((text) => DEFECT_PATTERN.test(text));
+}
+
+function listDefects(wizard) {
+  const endStates = [...followBranches(wizard)];
+  if (!endStates.some(({ position }) => position.stepId === REVIEW_STEP_ID)) {
+    return ['No branch reaches Review'];
+  }
+  const defects = endStates.flatMap((end) => [...listBranchDefects(end), ...listTextDefects(end)]);
+  return [...new Set(defects)];
+}
+
+it.each([
+  ['will', 'CO', familyColorado],
+  ['will', 'FL', blendedFlorida],
+  ['will', 'LA', singleLouisiana],
+  ['will', 'NY', partnersNewYork],
+  ['will', 'OH', widowOhio],
+  ['poa_financial', 'CO', familyColorado],
+  ['poa_financial', 'FL', blendedFlorida],
+  ['poa_financial', 'LA', singleLouisiana],
+  ['poa_financial', 'NY', partnersNewYork],
+  ['poa_healthcare', 'CO', familyColorado],
+  ['poa_healthcare', 'FL', blendedFlorida],
+  ['poa_healthcare', 'OH', widowOhio],
+  ['estate_plan', 'CO', familyColorado],
+  ['estate_plan', 'OTHER', updateProfile(singleLouisiana, { region: 'OTHER' })],
+])('ends every branch of %s in %s in a blocking check or a whole document', (type, _, plan) => {
+  expect(listDefects(openWizard(type, { ...plan, documents: [] }))).toEqual([]);
+});
+
+it.each(['lapse', 'pets'])('ends every branch of the optional %s step in a whole will', (id) => {
+  const { context } = openWizard('will', familyColorado);
+
+  expect(listDefects({ context, position: createChangePosition(id) })).toEqual([]);
+});

@@ -5,10 +5,20 @@ const { version } = require('./package.json');
 // Absolute, because the dev entries reuse this file from their own project roots.
 const resolveAsset = (fileName) => path.join(__dirname, 'assets', fileName);
 
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const googleClientId = process.env.GOOGLE_CLIENT_ID;
+const facebookAppId = process.env.FACEBOOK_APP_ID;
+
+// Google returns to /auth/redirect on the API's host, which the app claims as a verified link.
+if (googleClientId && !apiUrl?.startsWith('https://')) {
+  throw new Error('GOOGLE_CLIENT_ID requires EXPO_PUBLIC_API_URL to be an https:// URL.');
+}
+const appLinkHosts = googleClientId ? [new URL(apiUrl).hostname] : [];
+
 module.exports = {
   name: 'Heirwell',
   slug: 'heirwell',
-  scheme: 'heirwell',
+  scheme: facebookAppId ? ['heirwell', `fb${facebookAppId}`] : 'heirwell',
   version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
@@ -17,11 +27,26 @@ module.exports = {
   ios: {
     bundleIdentifier: 'com.heirwell.app',
     supportsTablet: true,
+    associatedDomains: appLinkHosts.flatMap((host) => [
+      `applinks:${host}`,
+      `webcredentials:${host}`,
+    ]),
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: 'com.heirwell.app',
     allowBackup: false,
+    // DETECT_SCREEN_CAPTURE has to stay: expo-screen-capture uses it at launch on Android 14.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
+    ],
+    intentFilters: appLinkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: [{ scheme: 'https', host, path: '/auth/redirect' }],
+    })),
     adaptiveIcon: {
       foregroundImage: resolveAsset('adaptive-icon.png'),
       monochromeImage: resolveAsset('monochrome-icon.png'),
@@ -38,11 +63,15 @@ module.exports = {
         dark: { image: resolveAsset('splash-icon-dark.png'), backgroundColor: '#0B0908' },
       },
     ],
+    [
+      'expo-local-authentication',
+      { faceIDPermission: 'Heirwell uses Face ID to unlock your plan.' },
+    ],
     ['expo-secure-store', { configureAndroidBackup: false }],
     'expo-font',
     '@react-native-community/datetimepicker',
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
   ],
-  extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL },
+  extra: { apiUrl, googleClientId, facebookAppId },
 };

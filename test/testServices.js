@@ -1,6 +1,7 @@
 import { TextInput, View } from 'react-native';
 
 import { createFakeBilling } from '../dev/fakeBilling';
+import { createFakeOAuth } from '../dev/fakeOAuth';
 import { createMemoryServices } from './memoryServices';
 
 function TestDatePicker({ onSelect }) {
@@ -16,10 +17,13 @@ export function createTestServices({ server, clock }) {
   const networkListeners = new Set();
   const memoryServices = createMemoryServices({ createApi: server.createApi, clock });
   const chooseOutcome = jest.fn(async () => 'grant');
+  const chooseSignInOutcome = jest.fn(async () => 'succeed');
 
   return {
     ...memoryServices,
+    appSwitcher: { hideContent: jest.fn(), showContent: jest.fn() },
     billing: { ...createFakeBilling(memoryServices, chooseOutcome), chooseOutcome },
+    biometrics: { authenticateUser: jest.fn(async () => 'authenticated') },
     DatePicker: TestDatePicker,
     files: {
       ...memoryServices.files,
@@ -34,8 +38,9 @@ export function createTestServices({ server, clock }) {
       },
       emitChange: () => networkListeners.forEach((listener) => listener()),
     },
+    oauth: { ...createFakeOAuth(chooseSignInOutcome), chooseOutcome: chooseSignInOutcome },
     PdfViewer: TestPdfViewer,
     print: { ...memoryServices.print, printPdf: jest.fn(async () => {}) },
-    systemUi: { hideSplashScreen: jest.fn(), applyTheme: jest.fn() },
+    systemUi: { hideSplashScreen: jest.fn(), applyTheme: jest.fn(), exitOnBackPress: jest.fn() },
   };
 }

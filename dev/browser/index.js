@@ -6,10 +6,12 @@ import { registerApp } from '../../App';
 import { createApi } from '../../src/api/createApi';
 import { createId } from '../../src/services/createId';
 import { network } from '../../src/services/network';
-import { createFakeBilling } from '../fakeBilling';
+import { createFakeBilling, SANDBOX_PROMPT } from '../fakeBilling';
+import { createFakeOAuth, SIGN_IN_PROMPT } from '../fakeOAuth';
 import { DatePicker } from './DatePicker';
 import { PdfViewer } from './PdfViewer';
-import { choosePurchaseOutcome } from './choosePurchaseOutcome';
+import { biometrics } from './biometrics';
+import { chooseOutcome } from './chooseOutcome';
 import { files } from './files';
 import { openPdfDirectory } from './pdfDirectory';
 import { print } from './print';
@@ -22,8 +24,12 @@ const clock = { getTime: () => Date.now() };
 function ignoreCall() {}
 
 registerApp({
+  appSwitcher: { hideContent: ignoreCall, showContent: ignoreCall },
   asyncStorage: AsyncStorage,
-  billing: createFakeBilling({ asyncStorage: AsyncStorage, clock }, choosePurchaseOutcome),
+  billing: createFakeBilling({ asyncStorage: AsyncStorage, clock }, () =>
+    chooseOutcome(SANDBOX_PROMPT),
+  ),
+  biometrics,
   clock,
   createApi: (options) => createApi({ ...options, baseUrl: apiUrl }),
   createId,
@@ -31,9 +37,15 @@ registerApp({
   files,
   haptics: { playSuccess: ignoreCall, playError: ignoreCall, playSelection: ignoreCall },
   network,
+  oauth: createFakeOAuth(() => chooseOutcome(SIGN_IN_PROMPT)),
   openPdfDirectory,
   PdfViewer,
   print,
-  systemUi: { keepSplashScreen: ignoreCall, hideSplashScreen: ignoreCall, applyTheme: ignoreCall },
+  systemUi: {
+    keepSplashScreen: ignoreCall,
+    hideSplashScreen: ignoreCall,
+    applyTheme: ignoreCall,
+    exitOnBackPress: ignoreCall,
+  },
   tokenStore,
 });

@@ -2,8 +2,9 @@ import Constants from 'expo-constants';
 
 import { registerApp } from '../../App';
 import { createPhoneServices } from '../../src/services';
-import { createFakeBilling } from '../fakeBilling';
-import { choosePurchaseOutcome } from './choosePurchaseOutcome';
+import { createFakeBilling, SANDBOX_PROMPT } from '../fakeBilling';
+import { createFakeOAuth, SIGN_IN_PROMPT } from '../fakeOAuth';
+import { chooseOutcome } from './chooseOutcome';
 
 const { extra, hostUri } = Constants.expoConfig;
 const apiUrl = extra.apiUrl ?? `http://${hostUri.split(':')[0]}:8000`;
@@ -11,5 +12,6 @@ const services = createPhoneServices(apiUrl);
 
 registerApp({
   ...services,
-  billing: createFakeBilling(services, choosePurchaseOutcome),
+  billing: createFakeBilling(services, () => chooseOutcome(SANDBOX_PROMPT)),
+  oauth: createFakeOAuth(() => chooseOutcome(SIGN_IN_PROMPT)),
 });

@@ -2,7 +2,7 @@ import axios from 'axios';
 
 import { ApiError } from './ApiError';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 // A response without this header came from something else, such as a proxy or a captive portal.
 function getServerTime(response) {

@@ -7,19 +7,21 @@ import { GradientFill } from './ui';
 
 const GLOW_HEIGHT = 300;
 
-export function Backdrop() {
+/** `isBrand` selects the dark variant, on which text takes the `onHero` colors. */
+export function Backdrop({ isBrand }) {
   const { colors } = useTheme();
+  const glowColor = isBrand ? colors.brandGlow : colors.glow;
   const glowId = useId();
 
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <GradientFill name="backdrop" />
+      <GradientFill name={isBrand ? 'brand' : 'backdrop'} />
       <View>
         <Svg width="100%" height={GLOW_HEIGHT} viewBox="0 0 100 100" preserveAspectRatio="none">
           <Defs>
             <RadialGradient id={glowId} cx="55" cy="0" r="90" gradientUnits="userSpaceOnUse">
-              <Stop offset="0" stopColor={colors.glow} />
-              <Stop offset="1" stopColor={colors.glow} stopOpacity="0" />
+              <Stop offset="0" stopColor={glowColor} />
+              <Stop offset="1" stopColor={glowColor} stopOpacity="0" />
             </RadialGradient>
           </Defs>
           <Rect width="100" height="100" fill={`url(#${glowId})`} />

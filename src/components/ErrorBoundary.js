@@ -1,28 +1,22 @@
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../constants/theme';
-import { layout } from '../styles/layout';
-import { Backdrop } from './Backdrop';
+import { CenteredScreen } from './CenteredScreen';
 import { Button, IconTile, StateCard } from './ui';
 
 /** Shown outside the navigator, when the app cannot render or cannot read the device's storage. */
 export function FailureView({ onRetry }) {
   const { t } = useTranslation();
   return (
-    <View style={layout.fill}>
-      <Backdrop />
-      <ScrollView contentContainerStyle={[layout.column, styles.content]}>
-        <StateCard
-          illustration={<IconTile icon="construct" isLarge />}
-          title={t('failure.title')}
-          message={t('failure.message')}
-        >
-          <Button label={t('failure.action')} onPress={onRetry} />
-        </StateCard>
-      </ScrollView>
-    </View>
+    <CenteredScreen>
+      <StateCard
+        illustration={<IconTile icon="construct" isLarge />}
+        title={t('failure.title')}
+        message={t('failure.message')}
+      >
+        <Button label={t('failure.action')} onPress={onRetry} />
+      </StateCard>
+    </CenteredScreen>
   );
 }
 
@@ -39,12 +33,3 @@ export class ErrorBoundary extends Component {
     return <FailureView onRetry={() => this.setState({ hasError: false })} />;
   }
 }
-
-const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: 64,
-  },
-});

@@ -9,6 +9,7 @@ import { useBillingRefresh } from '../hooks/useBillingRefresh';
 import { useServices } from '../hooks/useServices';
 import { selectSessionStatus } from '../redux/sessionSlice';
 import { restoreSession } from '../redux/sessionThunks';
+import { LockGate } from '../screens/Lock/LockGate';
 import { useTheme } from '../styles/theming';
 import { RootNavigator } from './RootNavigator';
 import { navigationRef } from './navigationRef';
@@ -39,12 +40,14 @@ export function AppNavigation() {
   // The key discards every screen and open dialog of a session that ended.
   return (
     <ErrorBoundary key={sessionStatus}>
-      <DialogProvider>
-        <NavigationContainer ref={navigationRef} theme={navigationTheme}>
-          <RootNavigator />
-        </NavigationContainer>
-      </DialogProvider>
-      <ToastContainer />
+      <LockGate>
+        <DialogProvider>
+          <NavigationContainer ref={navigationRef} theme={navigationTheme}>
+            <RootNavigator />
+          </NavigationContainer>
+        </DialogProvider>
+        <ToastContainer />
+      </LockGate>
     </ErrorBoundary>
   );
 }

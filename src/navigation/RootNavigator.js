@@ -6,6 +6,8 @@ import { selectSessionStatus } from '../redux/sessionSlice';
 import { selectHasPulled } from '../redux/syncSlice';
 import { AssetEditScreen } from '../screens/Assets/AssetEditScreen';
 import { FirstSyncScreen } from '../screens/Auth/FirstSyncScreen';
+import { SignInCodeScreen } from '../screens/Auth/SignInCodeScreen';
+import { SignInEmailScreen } from '../screens/Auth/SignInEmailScreen';
 import { WelcomeScreen } from '../screens/Auth/WelcomeScreen';
 import { BeneficiaryEditScreen } from '../screens/Beneficiaries/BeneficiaryEditScreen';
 import { DistributionScreen } from '../screens/Distribution/DistributionScreen';
@@ -15,7 +17,12 @@ import { MonitoringScreen } from '../screens/Monitoring/MonitoringScreen';
 import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
 import { OnboardingScreen } from '../screens/Profile/OnboardingScreen';
 import { ProfileEditScreen } from '../screens/Profile/ProfileEditScreen';
+import { AccountEmailCodeScreen } from '../screens/Settings/AccountEmailCodeScreen';
 import { AccountEmailScreen } from '../screens/Settings/AccountEmailScreen';
+import { DeleteAccountScreen } from '../screens/Settings/DeleteAccountScreen';
+import { ExportScreen } from '../screens/Settings/ExportScreen';
+import { LegalNoticeScreen } from '../screens/Settings/LegalNoticeScreen';
+import { PrivacyScreen } from '../screens/Settings/PrivacyScreen';
 import { WizardScreen } from '../screens/Wizard/WizardScreen';
 import { TabNavigator } from './TabNavigator';
 
@@ -32,6 +39,10 @@ const SCREENS_BY_STAGE = {
   signIn: (
     <>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      <Stack.Screen name="SignInEmail" component={SignInEmailScreen} />
+      <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="LegalNotice" component={LegalNoticeScreen} />
     </>
   ),
   firstSync: <Stack.Screen name="FirstSync" component={FirstSyncScreen} />,
@@ -49,6 +60,11 @@ const SCREENS_BY_STAGE = {
       <Stack.Screen name="Monitoring" component={MonitoringScreen} />
       <Stack.Screen name="ProfileEdit" component={ProfileEditScreen} />
       <Stack.Screen name="AccountEmail" component={AccountEmailScreen} />
+      <Stack.Screen name="AccountEmailCode" component={AccountEmailCodeScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="LegalNotice" component={LegalNoticeScreen} />
     </>
   ),
 };

@@ -1,61 +1,71 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 import { selectProfile } from './recordSelectors';
-import { sessionEnded } from './sessionSlice';
 
-// Android's print call resolves before its dialog sends the app to the background.
-const EXEMPTION_EXTENSION_MS = 2000;
-// A phone left on the share sheet must not stay unlocked indefinitely.
+// Android's print call resolves at once, before its dialog sends the app to the background.
+const MIN_EXEMPTION_MS = 3000;
+// A phone that is left on the share sheet must not stay unlocked indefinitely.
 const MAX_EXEMPT_BACKGROUND_MS = 5 * 60_000;
+
+// False when the clock was set back, so that changing it cannot extend an exemption.
+function isWithinDuration(startTime, time, durationMs) {
+  return time >= startTime && time - startTime <= durationMs;
+}
 
 export const lockSlice = createSlice({
   name: 'lock',
   initialState: {
     isAuthenticated: false,
+    // True at launch and on each return, when the system prompt opens without a tap.
+    isPromptDue: true,
     exemptionCount: 0,
-    exemptionEndTime: null,
-    exemptBackgroundTime: null,
+    exemptionStartTime: 0,
+    // `{startTime, isExempt}` while the app is in the background.
+    background: null,
   },
   reducers: {
+    promptOpened(state) {
+      state.isPromptDue = false;
+    },
     userAuthenticated(state) {
       state.isAuthenticated = true;
+      state.exemptionStartTime = 0;
     },
-    exemptionStarted(state) {
+    exemptionStarted(state, { payload: time }) {
       state.exemptionCount += 1;
+      state.exemptionStartTime = time;
     },
-    exemptionEnded(state, { payload: time }) {
+    exemptionEnded(state) {
       state.exemptionCount -= 1;
-      state.exemptionEndTime = time;
     },
     appBackgrounded(state, { payload: time }) {
       const isExempt =
         state.exemptionCount > 0 ||
-        isWithinDuration(state.exemptionEndTime, time, EXEMPTION_EXTENSION_MS);
-      if (isExempt) state.exemptBackgroundTime = time;
-      else state.isAuthenticated = false;
+        isWithinDuration(state.exemptionStartTime, time, MIN_EXEMPTION_MS);
+      state.background = { startTime: time, isExempt };
+      if (isExempt) return;
+      state.isAuthenticated = false;
+      state.isPromptDue = false;
     },
     appForegrounded(state, { payload: time }) {
-      if (state.exemptBackgroundTime === null) return;
-      if (!isWithinDuration(state.exemptBackgroundTime, time, MAX_EXEMPT_BACKGROUND_MS)) {
-        state.isAuthenticated = false;
-      }
-      state.exemptBackgroundTime = null;
+      if (!state.background) return;
+      const { startTime, isExempt } = state.background;
+      state.background = null;
+      if (isExempt && isWithinDuration(startTime, time, MAX_EXEMPT_BACKGROUND_MS)) return;
+      state.isAuthenticated = false;
+      state.isPromptDue = true;
     },
   },
-  extraReducers: (builder) =>
-    builder.addCase(sessionEnded, (state) => {
-      state.isAuthenticated = false;
-    }),
+  selectors: {
+    selectIsPromptDue: (state) => state.isPromptDue,
+  },
 });
 
-export const { userAuthenticated, appBackgrounded, appForegrounded } = lockSlice.actions;
 const { exemptionStarted, exemptionEnded } = lockSlice.actions;
+export const { promptOpened, userAuthenticated, appBackgrounded, appForegrounded } =
+  lockSlice.actions;
 
-// A clock that was set back counts as expired.
-function isWithinDuration(startTime, time, durationMs) {
-  return startTime !== null && time >= startTime && time - startTime <= durationMs;
-}
-
+export const { selectIsPromptDue } = lockSlice.selectors;
 export const selectIsLockEnabled = (state) => Boolean(selectProfile(state)?.biometricLock);
 export const selectIsLocked = (state) => selectIsLockEnabled(state) && !state.lock.isAuthenticated;
 
@@ -65,11 +75,11 @@ export const selectIsLocked = (state) => selectIsLockEnabled(state) && !state.lo
  */
 export function runWithoutLock(asyncAction) {
   return async (dispatch, getState, { services }) => {
-    dispatch(exemptionStarted());
+    dispatch(exemptionStarted(services.clock.getTime()));
     try {
       return await asyncAction();
     } finally {
-      dispatch(exemptionEnded(services.clock.getTime()));
+      dispatch(exemptionEnded());
     }
   };
 }

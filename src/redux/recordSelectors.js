@@ -19,6 +19,11 @@ export const selectAssets = createListSelector('asset');
 export const selectDocuments = createListSelector('document');
 export const selectSignedCopies = createListSelector('signed_copy');
 
+const DEFAULT_NOTIFICATION_PREFERENCES = { push: true, email: true };
+
+export const selectNotificationPreferences = (state) =>
+  selectProfile(state)?.notificationPreferences ?? DEFAULT_NOTIFICATION_PREFERENCES;
+
 export const selectBeneficiariesById = createSelector([selectBeneficiaries], indexById);
 
 /** Returns the record's data with its `id`, or undefined if it does not exist. */

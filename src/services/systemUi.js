@@ -1,6 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import * as SystemUI from 'expo-system-ui';
-import { Appearance } from 'react-native';
+import { Appearance, BackHandler } from 'react-native';
 
 export const systemUi = {
   keepSplashScreen: () => SplashScreen.preventAutoHideAsync(),
@@ -10,5 +10,14 @@ export const systemUi = {
   applyTheme({ themePreference, backgroundColor }) {
     Appearance.setColorScheme(themePreference === 'system' ? 'unspecified' : themePreference);
     return SystemUI.setBackgroundColorAsync(backgroundColor);
+  },
+
+  /** Makes Android's back button leave the app. Returns the function that unsubscribes. */
+  exitOnBackPress() {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
   },
 };

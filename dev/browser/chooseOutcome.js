@@ -1,13 +1,11 @@
-import { SANDBOX_PROMPT } from '../fakeBilling';
-
 function createElement(tagName, properties, children = []) {
   const element = Object.assign(document.createElement(tagName), properties);
   element.append(...children);
   return element;
 }
 
-export function choosePurchaseOutcome() {
-  const { title, message, choices } = SANDBOX_PROMPT;
+/** Asks the developer what a stand-in answers. Resolves to a choice's `outcome`, or to cancel. */
+export function chooseOutcome({ title, message, choices }) {
   const form = createElement('form', { method: 'dialog', style: 'display: grid; gap: 8px' }, [
     createElement('strong', {}, [title]),
     message,

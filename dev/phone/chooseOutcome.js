@@ -1,9 +1,7 @@
 import { Alert } from 'react-native';
 
-import { SANDBOX_PROMPT } from '../fakeBilling';
-
-export function choosePurchaseOutcome() {
-  const { title, message, choices } = SANDBOX_PROMPT;
+/** Asks the developer what a stand-in answers. Resolves to a choice's `outcome`, or to cancel. */
+export function chooseOutcome({ title, message, choices }) {
   return new Promise((resolve) => {
     const buttons = choices.map(({ outcome, label }) => ({
       text: label,

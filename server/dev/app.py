@@ -7,17 +7,25 @@ from flask_cors import CORS
 from dev import routes
 from dev.inbox import Inbox
 from dev.settings import DevSettings
-from dev.stand_ins import AcceptingTokenVerifier, AdjustableClock, SandboxReceiptVerifier
+from dev.stand_ins import (
+    AcceptingTokenVerifier,
+    AdjustableClock,
+    MemoryMailbox,
+    RecordingPushSender,
+    SandboxReceiptVerifier,
+)
 from heirwell.app import create_app
 from heirwell.auth.providers import AuthProvider
 from heirwell.files.filesystem_storage import FilesystemStorage
+from heirwell.notifications.mailbox import ImapMailbox
+from heirwell.notifications.sms import create_sms_sender
 from heirwell.services import Services
 from heirwell.smtp import SmtpMailSender
 
 LOOPBACK_ORIGIN = re.compile(r"http://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?\Z")
 
 
-def create_dev_services(settings: DevSettings) -> Services:
+def create_dev_services(settings: DevSettings, inbox: Inbox) -> Services:
     return Services(
         token_verifiers={
             AuthProvider.GOOGLE: AcceptingTokenVerifier(),
@@ -25,13 +33,16 @@ def create_dev_services(settings: DevSettings) -> Services:
         },
         receipt_verifier=SandboxReceiptVerifier(),
         mail_sender=SmtpMailSender(settings),
+        sms_sender=create_sms_sender(settings),
+        push_sender=RecordingPushSender(inbox),
+        reply_mailbox=ImapMailbox(settings) if settings.imap_host else MemoryMailbox(),
         file_storage=FilesystemStorage(settings.file_storage_directory),
         clock=AdjustableClock(),
     )
 
 
 def create_dev_app(settings: DevSettings, inbox: Inbox) -> Flask:
-    services = create_dev_services(settings)
+    services = create_dev_services(settings, inbox)
     app = create_app(settings, services, is_socket_origin_allowed=_is_socket_origin_allowed)
     app.extensions["inbox"] = inbox
     app.register_blueprint(routes.blueprint)

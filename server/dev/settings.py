@@ -7,6 +7,7 @@ from pydantic import Field, SecretStr
 from heirwell.settings import FernetKeyList, Settings
 
 DEFAULT_DATABASE_URL = "postgresql:///heirwell_dev"
+SMS_GATEWAY_DOMAIN = "sms.example.com"
 # The dev server accepts any provider token, so it listens on loopback unless HOST is set.
 HOST = os.environ.get("HOST", "127.0.0.1")
 PORT = int(os.environ.get("PORT", "8000"))
@@ -23,6 +24,8 @@ class DevSettings(Settings):
     # Browser journeys sign in many users from one address.
     hourly_codes_per_client: int = 100_000
     mail_from: str = "Heirwell <hello@heirwell.example.com>"
+    sms_gateway_address: str | None = f"{{number}}@{SMS_GATEWAY_DOMAIN}"
+    reply_address: str | None = "replies@heirwell.example.com"
     file_storage_directory: Path = Path(__file__).parent.parent / "instance" / "files"
 
 

@@ -9,20 +9,24 @@ from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
 
 from dev.inbox import Inbox, InboxMessage
+from dev.settings import SMS_GATEWAY_DOMAIN
 
 
 class SmtpSink:
-    """An aiosmtpd handler that delivers every message to `inbox`."""
+    """An aiosmtpd handler that delivers every message to `inbox`, and acts as SMS gateway."""
 
     def __init__(self, inbox: Inbox) -> None:
         self._inbox = inbox
 
     async def handle_DATA(self, server: SMTP, session: Session, envelope: Envelope) -> str:  # noqa: N802
         message = message_from_bytes(envelope.original_content or b"", policy=policy.default)
+        [recipient] = envelope.rcpt_tos
+        local_part, _, domain = recipient.partition("@")
+        is_sms = domain == SMS_GATEWAY_DOMAIN
         self._inbox.add_message(
             InboxMessage(
-                channel="email",
-                to=envelope.rcpt_tos[0],
+                channel="sms" if is_sms else "email",
+                to=f"+{local_part}" if is_sms else recipient,
                 subject=str(message.get("Subject", "")),
                 text=_read_body(message, "plain") or "",
                 html=_read_body(message, "html"),

@@ -4,9 +4,11 @@ from uuid import UUID
 
 from marshmallow import ValidationError
 
+from dev.inbox import Inbox, InboxMessage
 from heirwell.auth.providers import ProviderProfile
 from heirwell.clock import get_current_time
 from heirwell.entitlements.receipts import Purchase
+from heirwell.notifications.mailbox import MessageHandler
 from heirwell.schemas import EmailAddress, Timestamp
 
 
@@ -21,6 +23,26 @@ class AdjustableClock:
 
     def advance_time(self, duration: timedelta) -> None:
         self._offset += duration
+
+
+class RecordingPushSender:
+    def __init__(self, inbox: Inbox) -> None:
+        self._inbox = inbox
+
+    def send_push(self, push_token: str, title: str, body: str) -> bool:
+        message = InboxMessage(channel="push", to=push_token, subject=title, text=body)
+        self._inbox.add_message(message)
+        return True
+
+
+class MemoryMailbox:
+    def __init__(self) -> None:
+        self.messages: list[bytes] = []
+
+    def consume_messages(self, handle_message: MessageHandler) -> None:
+        while self.messages:
+            handle_message(self.messages[0])
+            self.messages.pop(0)
 
 
 class AcceptingTokenVerifier:

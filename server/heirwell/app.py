@@ -17,6 +17,10 @@ from heirwell.files import routes as file_routes
 from heirwell.live_updates.sockets import OriginPredicate, init_sockets
 from heirwell.logs import init_logging
 from heirwell.maintenance import commands as maintenance_commands
+from heirwell.monitoring import pages as monitoring_pages
+from heirwell.monitoring import routes as monitoring_routes
+from heirwell.notifications import commands as outbox_commands
+from heirwell.notifications import routes as device_routes
 from heirwell.records import routes as record_routes
 from heirwell.services import Services
 from heirwell.settings import Settings
@@ -53,13 +57,17 @@ def create_app(
 
 def _register_blueprints(app: Flask) -> None:
     app.register_blueprint(app_links.blueprint)
+    app.register_blueprint(monitoring_pages.blueprint)
     app.register_blueprint(maintenance_commands.blueprint)
+    app.register_blueprint(outbox_commands.blueprint)
     api = create_api(app)
     api.register_blueprint(auth_routes.blueprint)
     api.register_blueprint(record_routes.blueprint)
     api.register_blueprint(file_routes.blueprint)
     api.register_blueprint(entitlement_routes.blueprint)
     api.register_blueprint(account_routes.blueprint)
+    api.register_blueprint(monitoring_routes.blueprint)
+    api.register_blueprint(device_routes.blueprint)
     api.register_blueprint(health.blueprint)
 
 

@@ -59,9 +59,13 @@ def _handle_http_exception(error: HTTPException) -> Response:
 
 
 def _handle_unexpected_exception(error: Exception) -> Response:
+    return _build_error_response(ApiError(report_unexpected_exception(error)))
+
+
+def report_unexpected_exception(error: Exception) -> ErrorCode:
+    """Log `error`, and return the code of its response."""
     logger.error("Request failed", exc_info=error)
-    code = ErrorCode.SERVICE_UNAVAILABLE if _is_outage(error) else ErrorCode.INTERNAL_ERROR
-    return _build_error_response(ApiError(code))
+    return ErrorCode.SERVICE_UNAVAILABLE if _is_outage(error) else ErrorCode.INTERNAL_ERROR
 
 
 def _is_outage(error: Exception) -> bool:

@@ -1,17 +1,23 @@
 from typing import Any
 
 from marshmallow import fields
-from sqlalchemy import select
 
 from heirwell.api import ApiBlueprint
-from heirwell.database import db
-from heirwell.schemas import CamelCaseSchema
+from heirwell.notifications.outbox import count_failed_messages
+from heirwell.schemas import CamelCaseSchema, Timestamp
+from heirwell.worker.runs import load_last_run_times
 
 blueprint = ApiBlueprint("health", __name__)
 
 
 class HealthSchema(CamelCaseSchema):
     status = fields.String(required=True)
+    worker_last_run = fields.Dict(
+        values=Timestamp(allow_none=True),
+        required=True,
+        metadata={"description": "When each job last finished without an error, by job name."},
+    )
+    failed_message_count = fields.Integer(required=True)
 
 
 @blueprint.get("/health")
@@ -19,5 +25,8 @@ class HealthSchema(CamelCaseSchema):
 @blueprint.response(200, HealthSchema)
 def get_health() -> dict[str, Any]:
     """Answer 200 while the database answers."""
-    db.session.execute(select(1))
-    return {"status": "ok"}
+    return {
+        "status": "ok",
+        "worker_last_run": load_last_run_times(),
+        "failed_message_count": count_failed_messages(),
+    }

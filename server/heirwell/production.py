@@ -12,6 +12,9 @@ from heirwell.entitlements.receipts import RejectingReceiptVerifier
 from heirwell.files.filesystem_storage import FilesystemStorage
 from heirwell.files.s3_storage import S3Storage
 from heirwell.files.storage import FileStorage
+from heirwell.notifications.mailbox import ImapMailbox
+from heirwell.notifications.push import RejectingPushSender
+from heirwell.notifications.sms import create_sms_sender
 from heirwell.services import Services
 from heirwell.settings import Settings
 from heirwell.smtp import SmtpMailSender
@@ -23,6 +26,9 @@ def create_production_app() -> Flask:
         token_verifiers=_create_token_verifiers(settings),
         receipt_verifier=RejectingReceiptVerifier(),
         mail_sender=SmtpMailSender(settings),
+        sms_sender=create_sms_sender(settings),
+        push_sender=RejectingPushSender(),
+        reply_mailbox=_create_reply_mailbox(settings),
         file_storage=_create_file_storage(settings),
         clock=get_current_time,
     )
@@ -52,6 +58,14 @@ def _create_token_verifiers(settings: Settings) -> dict[AuthProvider, TokenVerif
             settings.facebook_app_id, settings.facebook_app_secret.get_secret_value()
         )
     return verifiers
+
+
+def _create_reply_mailbox(settings: Settings) -> ImapMailbox | None:
+    values = [settings.reply_address, settings.imap_host, settings.imap_username]
+    # A request that invites a reply which nobody reads would lose the verifier's answer.
+    if any(values) and not all(values):
+        raise SettingsError("Set all or none of REPLY_ADDRESS, IMAP_HOST and IMAP_USERNAME")
+    return ImapMailbox(settings) if all(values) else None
 
 
 def _create_file_storage(settings: Settings) -> FileStorage:

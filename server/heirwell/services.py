@@ -8,6 +8,9 @@ from heirwell.clock import Clock
 from heirwell.entitlements.receipts import ReceiptVerifier
 from heirwell.files.storage import FileStorage
 from heirwell.mail import MailSender
+from heirwell.notifications.mailbox import Mailbox
+from heirwell.notifications.push import PushSender
+from heirwell.notifications.sms import SmsSender
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -17,6 +20,9 @@ class Services:
     token_verifiers: Mapping[AuthProvider, TokenVerifier]
     receipt_verifier: ReceiptVerifier
     mail_sender: MailSender
+    sms_sender: SmsSender | None
+    push_sender: PushSender
+    reply_mailbox: Mailbox | None
     file_storage: FileStorage
     clock: Clock
 

@@ -16,6 +16,7 @@ def _validate_fernet_key(key: SecretStr) -> SecretStr:
     return key
 
 
+ConnectionSecurity = Literal["starttls", "tls", "none"]
 FernetKey = Annotated[SecretStr, AfterValidator(_validate_fernet_key)]
 FernetKeyList = Annotated[list[FernetKey], NoDecode, BeforeValidator(_split_commas)]
 StringList = Annotated[list[str], NoDecode, BeforeValidator(_split_commas)]
@@ -36,9 +37,17 @@ class Settings(BaseSettings):
     mail_from: str
     smtp_host: str
     smtp_port: int = 587
-    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_security: ConnectionSecurity = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
+    sms_gateway_address: str | None = Field(default=None, pattern=r"^\S*\{number\}\S*@\S+$")
+
+    reply_address: str | None = None
+    imap_host: str = ""
+    imap_port: int = 993
+    imap_security: ConnectionSecurity = "tls"
+    imap_username: str = ""
+    imap_password: SecretStr = SecretStr("")
 
     file_storage_directory: Path | None = None
     file_storage_bucket: str | None = None

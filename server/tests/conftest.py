@@ -90,8 +90,8 @@ def settings(database_url, smtp_port, tmp_path):
 
 
 @pytest.fixture
-def services(settings):
-    return create_dev_services(settings)
+def services(settings, inbox):
+    return create_dev_services(settings, inbox)
 
 
 @pytest.fixture

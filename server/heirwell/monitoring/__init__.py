@@ -1,0 +1,1 @@
+"""Check-ins, the verifiers' confirmation of a death, and the beneficiaries' notices."""

@@ -1,0 +1,43 @@
+"""What an open link does when it is used."""
+
+import logging
+from datetime import datetime
+
+from heirwell.database import db
+from heirwell.monitoring.links import LockedLink
+from heirwell.monitoring.models import Verifier, VerifierResponse
+from heirwell.monitoring.notices import queue_notices
+from heirwell.monitoring.planners import build_alerts, load_planner
+from heirwell.monitoring.state_machine import Event
+from heirwell.monitoring.texts.planner import compose_denial_alert, compose_trigger_alert
+from heirwell.monitoring.transitions import end_round
+from heirwell.notifications.outbox import queue_messages
+from heirwell.services import get_services
+
+logger = logging.getLogger(__name__)
+
+
+def record_link_check_in(locked: LockedLink) -> None:
+    _consume_link(locked, Event.CHECK_IN, get_services().clock())
+
+
+def record_answer(locked: LockedLink, response: VerifierResponse) -> None:
+    now = get_services().clock()
+    planner = load_planner(locked.monitor.user_id)
+    verifier = db.session.get_one(Verifier, locked.link.verifier_id)
+    if response is VerifierResponse.CONFIRMED_DECEASED:
+        _consume_link(locked, Event.CONFIRM, now)
+        verifier.response = response
+        verifier.responded_at = now
+        queue_notices(planner, now)
+        alert = compose_trigger_alert(planner.name, verifier.name)
+    else:
+        _consume_link(locked, Event.DENY, now)
+        alert = compose_denial_alert(planner.name, verifier.name, locked.monitor.interval_days)
+    queue_messages(build_alerts(planner, alert, is_email_required=True), now)
+    logger.info("Verifier %s answered %s for monitor %s", verifier.id, response, planner.user_id)
+
+
+def _consume_link(locked: LockedLink, event: Event, now: datetime) -> None:
+    locked.link.used_at = now
+    end_round(locked.monitor, event, now)

@@ -1,0 +1,1 @@
+"""The wording of every message, by reader. A subject never mentions a death."""

@@ -1,0 +1,1 @@
+"""Delivery by push, e-mail and SMS through an outbox, and the mailbox that receives replies."""

@@ -1,4 +1,9 @@
-import { buildDocumentInput, getTemplateVersion, renderDocumentHtml } from '../src/documents';
+import {
+  buildDocumentInput,
+  getTemplateVersion,
+  renderDocumentHtml,
+  validatePlan,
+} from '../src/documents';
 
 export const CURRENT_DATE = '2027-01-09';
 
@@ -21,4 +26,8 @@ export function renderDocumentText(type, plan) {
   const input = buildDocumentInput(type, plan, CURRENT_DATE);
   const parts = renderDocumentHtml(type, getTemplateVersion(type), input);
   return Object.fromEntries(parts.map(({ name, html }) => [name, convertHtmlToText(html)]));
+}
+
+export function listFindingCodes(type, plan, currentDate = CURRENT_DATE) {
+  return validatePlan(type, plan, currentDate).map((finding) => finding.code);
 }

@@ -15,6 +15,7 @@ const sharesSchema = z.array(z.looseObject({ beneficiaryId: z.string(), percent:
 
 const profileSchema = z.looseObject({
   legalName: nameSchema,
+  dob: z.iso.date(),
   region: z.string(),
   maritalStatus: z.enum(MARITAL_STATUSES),
 });
@@ -30,6 +31,7 @@ const assetSchema = z.looseObject({
   id: z.string(),
   name: nameSchema,
   type: z.enum(ASSET_TYPES),
+  currency: z.string().regex(/^[A-Z]{3}$/, 'Expected a currency code such as "USD"'),
   transferMethod: z.enum(TRANSFER_METHODS),
   estValue: decimalSchema.nullish(),
   allocations: sharesSchema.refine(
@@ -43,6 +45,7 @@ const answersSchema = z.looseObject({
   residuaryShares: sharesSchema.nullish(),
   contingentShares: sharesSchema.nullish(),
   lapseRule: z.enum(['descendants', 'co_beneficiaries']).nullish(),
+  effectiveDate: z.iso.date().nullish(),
 });
 
 const exportFileSchema = z.looseObject({

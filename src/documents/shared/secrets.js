@@ -1,7 +1,7 @@
-// Digit groups that are not secrets: a US phone number, a date, a range of years, a ZIP+4 code.
+// Digit groups that are not secrets: a phone number, a date, a range of years, a ZIP+4 code.
 const PUBLIC_NUMBER_PATTERN =
-  /^((1[ -])?\d{3}[ -]\d{3}[ -]\d{4}|\d{4}-\d\d-\d\d|\d\d-\d\d-\d{4}|(19|20)\d\d[ -]\d{4}|\d{5}-\d{4})$/;
-const LONG_NUMBER_PATTERN = /\d([ -]?\d){7,}/g;
+  /^(\+.*|(1[ -])?\d{3}[ -]\d{3}[ -]\d{4}|\d{4}-\d\d-\d\d|\d\d-\d\d-\d{4}|(19|20)\d\d[ -]\d{4}|\d{5}-\d{4})$/;
+const LONG_NUMBER_PATTERN = /\+?\d([ -]?\d){7,}/g;
 const PRIVATE_KEY_PATTERN = /\b(?=[a-z]*\d)[a-z\d]{50,}\b/i;
 
 // A BIP-39 phrase has at least 12 words of 3 to 8 letters. Its word list lacks these frequent

@@ -74,7 +74,10 @@ function summarizeDocument(type, { plan, getStatus }) {
     .map((copy) => ({
       signedOn: copy.signedOn,
       originalLocation: trimText(copy.originalLocation),
-      isCurrent: status === 'ready' && isEqual(copy.inputSnapshot, document.inputSnapshot),
+      isCurrent:
+        status === 'ready' &&
+        copy.templateVersion === document.templateVersion &&
+        isEqual(copy.inputSnapshot, document.inputSnapshot),
     }))
     .sort(
       (first, second) =>

@@ -9,20 +9,26 @@ export function normalizeChoice(values, value) {
   return values.includes(value) ? value : null;
 }
 
-export function toAgent({ id, fullName, relationship }) {
+export function selectAgentFields({ id, fullName, relationship }) {
   return { id, fullName, relationship };
 }
 
-/** Returns the facts that both powers print. `mapAgent(person)` selects an agent's fields. */
-export function buildPoaInput(type, { plan, answers, peopleById }, mapAgent) {
-  const agent = peopleById.get(answers.agentId);
-  const alternateAgent = peopleById.get(answers.alternateAgentId);
+function findLivingPerson(peopleById, id) {
+  const person = peopleById.get(id);
+  return person && !person.isDeceased ? person : null;
+}
+
+/** Returns the facts that both powers print. `selectFields(person)` selects an agent's fields. */
+export function buildPoaInput(type, { plan, answers, peopleById }, selectFields) {
+  const agent = findLivingPerson(peopleById, answers.agentId);
+  const alternateAgent = findLivingPerson(peopleById, answers.alternateAgentId);
   const effectiveCondition = normalizeChoice(EFFECTIVE_CONDITIONS, answers.effectiveCondition);
   return {
     legalName: plan.profile.legalName,
     region: plan.profile.region,
-    agent: agent ? mapAgent(agent) : null,
-    alternateAgent: alternateAgent && alternateAgent !== agent ? mapAgent(alternateAgent) : null,
+    agent: agent ? selectFields(agent) : null,
+    alternateAgent:
+      alternateAgent && alternateAgent !== agent ? selectFields(alternateAgent) : null,
     powers: normalizeSelection(CHOICES_BY_TYPE[type].powers, answers.powers),
     effectiveCondition,
     effectiveDate: (effectiveCondition === 'on_date' && answers.effectiveDate) || null,

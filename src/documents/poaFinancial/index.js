@@ -1,13 +1,13 @@
 import { listPoaChanges } from '../poa/changes';
 import { validatePoa } from '../poa/checks';
 import { SPECIAL_POWERS } from '../poa/choices';
-import { buildPoaInput, normalizeSelection, toAgent } from '../poa/input';
+import { buildPoaInput, normalizeSelection, selectAgentFields } from '../poa/input';
 import { financialTemplateV1 } from './v1';
 
 function buildInput(context) {
   const { specialPowers, durable = true } = context.answers;
   return {
-    ...buildPoaInput('poa_financial', context, toAgent),
+    ...buildPoaInput('poa_financial', context, selectAgentFields),
     specialPowers: normalizeSelection(SPECIAL_POWERS, specialPowers),
     durable,
   };

@@ -7,6 +7,7 @@ import {
 import { formatHundredths } from '../../../lib/hundredths';
 import { formatMoney } from '../../../lib/money';
 import { formatList } from '../../../lib/names';
+import { renderUnbreakable } from '../../layout/v1/page';
 import { renderFactTable, renderLines } from '../../layout/v1/tables';
 import { html } from '../../shared/html';
 
@@ -117,7 +118,8 @@ function describeTotals(assets) {
 
 export function renderAssets({ assets, people }) {
   const heading = html`<h2>Assets, and how each passes</h2>`;
-  if (assets.length === 0) return renderFactTable([['Assets', 'None listed.']], heading);
+  if (assets.length === 0)
+    return renderUnbreakable([heading, html`<p>I have listed no assets.</p>`]);
 
   const groups = Object.entries(DISPOSITIONS)
     .map(([disposition, texts]) => ({

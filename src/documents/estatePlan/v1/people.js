@@ -1,6 +1,7 @@
 import { formatPhone } from '../../../lib/contacts';
 import { formatLongDate } from '../../../lib/dates';
 import { formatList } from '../../../lib/names';
+import { renderUnbreakable } from '../../layout/v1/page';
 import { renderFactTable, renderLines } from '../../layout/v1/tables';
 import { html } from '../../shared/html';
 
@@ -36,7 +37,7 @@ function getSortRank({ roles }) {
 
 export function renderPeople({ people }, terms) {
   const heading = html`<h2>People</h2>`;
-  if (people.length === 0) return renderFactTable([['People', 'None listed.']], heading);
+  if (people.length === 0) return renderUnbreakable([heading, html`<p>I have listed no one.</p>`]);
 
   const sortedPeople = [...people].sort(
     (first, second) => getSortRank(first) - getSortRank(second),

@@ -43,8 +43,8 @@ for (let giftCount = 1; giftCount <= 40; giftCount += 1) {
   });
 }
 
-// One region per kind of self-proof. Kansas has both the longest affidavit and the longest guide.
-for (const region of ['CA', 'CO', 'FL', 'IN', 'KS', 'LA', 'NH', 'NY', 'OH', 'WA']) {
+// Each kind of self-proof, with the longest affidavits (KS, NM) and the longest guide (KS).
+for (const region of ['CA', 'CO', 'FL', 'IN', 'KS', 'LA', 'NH', 'NM', 'NY', 'OH', 'WA']) {
   test(`fits the guide and the last signed block on one page each in ${region}`, async ({
     browser,
   }) => {

@@ -51,6 +51,9 @@ const STYLES = html`<style>
     margin-bottom: 0.25rem;
     break-inside: avoid;
   }
+  ol.continued {
+    margin-top: -0.35rem;
+  }
   blockquote {
     margin: 0 2.4rem 0.6rem;
     white-space: pre-line;

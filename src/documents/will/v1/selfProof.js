@@ -12,6 +12,14 @@ import { describePerjuryDeclaration, renderTestatorSignature, WITNESS_COUNT } fr
 const WITNESS_NAMES = `${TEXT_BLANK} and ${TEXT_BLANK}`;
 const FLORIDA_IDENTIFICATION = `who ☐ is personally known to me or ☐ has produced ${TEXT_BLANK} as identification`;
 
+// N.M. Stat. § 45-2-504 recites these in addition to the uniform form's facts.
+const NEW_MEXICO_FACTS = [
+  `The testator read the will before signing it, and it clearly and accurately expresses the
+    testator’s wishes. The testator was mentally capable of disposing of an estate by will and acted
+    under no duress, menace or fraud.`,
+  'We swear or affirm all of this under penalty of perjury.',
+];
+
 // The union of the facts that the states' statutory forms recite.
 function listExecutionFacts({ region, rules }) {
   // Only the uniform form qualifies the witnesses' statement of age and capacity.
@@ -29,12 +37,13 @@ function listExecutionFacts({ region, rules }) {
       last will and testament, and asked each of them to sign it as a witness.`,
     `The testator willingly signed and executed it at its end, on its date, in the presence of both
       witnesses together, as a free and voluntary act and deed for the purposes expressed in it.`,
-    `Each witness then signed it as a witness, at the testator’s request, in the presence, sight and
-      hearing of the testator and of the other witness.`,
+    `Each witness then signed it as a witness, at the testator’s request, in the conscious presence,
+      sight and hearing of the testator and of the other witness.`,
     `${subject} was then 18 years of age or older, ${capacity}, and was under no constraint or
       undue influence.`,
     `Each witness was then 18 years of age or older and competent, and the testator and the
       witnesses knew one another’s identity.`,
+    ...(region === 'NM' ? NEW_MEXICO_FACTS : []),
   ];
 }
 
@@ -122,7 +131,7 @@ export const SELF_PROOF_FORMS = {
         age, or if under 18 years was a married person, and was of sane mind and under no constraint
         or undue influence.`,
     ],
-    describeCertificate: () => `Official capacity: ${TEXT_BLANK}`,
+    describeCertificate: () => `Official capacity of the officer signing below:  ${TEXT_BLANK}`,
   },
   joint_declaration: {
     title: 'Self-Proving Declaration',
@@ -145,6 +154,7 @@ export function renderSelfProof(will) {
   const form = SELF_PROOF_FORMS[rules.selfProof];
   if (!form) return null;
 
+  const facts = form.listFacts(will);
   const isNotarized = Boolean(form.describeCertificate);
   const unswornClosing = `${describePerjuryDeclaration(region)} Signed on ${DATE_BLANK}, at
     ${TEXT_BLANK} (city and state).`;
@@ -153,9 +163,12 @@ export function renderSelfProof(will) {
     html`<p class="centered">Will of ${legalName} · ${rules.selfProofCitation}</p>`,
     isNotarized && renderVenue(region),
     html`<p>${form.describeOpening(will)}</p>`,
-    renderOrderedList(form.listFacts(will)),
-    // Android's wider serif can push the form past one page; the signatures then move together.
+    renderOrderedList(facts.slice(0, -1)),
+    // A wide font can push the form past one page. The last fact then moves with the signatures.
     renderUnbreakable([
+      html`<ol class="continued" start="${facts.length}">
+        <li>${facts.at(-1)}</li>
+      </ol>`,
       !isNotarized && html`<p>${unswornClosing}</p>`,
       form.isSignedByTestator && renderTestatorSignature(legalName),
       renderWitnessBlock(

@@ -38,7 +38,9 @@ it('omits a separate self-proof only where the will itself serves as proof', () 
 });
 
 it('uses a declaration under penalty of perjury where the self-proof is unsworn', () => {
-  expect(findRegions((text) => text.includes('penalty of perjury'))).toBe('CA DC IL IN MD NV WA');
+  expect(findRegions((text) => text.includes('declares under penalty of perjury'))).toBe(
+    'CA DC IL IN MD NV WA',
+  );
 });
 
 it('has only the witnesses sign the self-proof where the statute says so', () => {
@@ -76,6 +78,7 @@ it.each([
   ['MS', 'is under 21 and has no living parent'],
   ['MS', 'Signature of Witness 2\nPrinted name\nHome address\nSeverally subscribed'],
   ['NH', 'the witnesses, who under oath do swear as follows:'],
+  ['NM', 'it clearly and accurately expresses the testator’s wishes'],
   ['PA', 'domiciled in the Commonwealth of Pennsylvania'],
   ['TN', 'Tennessee Code § 35-50-110'],
   ['TX', 'David Moreno (my spouse) as independent executor'],

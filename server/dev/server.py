@@ -12,6 +12,7 @@ from dev.inbox import Inbox
 from dev.settings import HOST, PORT, create_dev_settings
 from dev.smtp_sink import SmtpSink, run_smtp_server
 from heirwell.live_updates.listener import start_listener
+from heirwell.worker.jobs import start_scheduler, stop_scheduler
 
 
 class UpgradeAwareHandler(WSGIHandler):
@@ -39,7 +40,9 @@ def run_server() -> None:
 
         server = _start_http_server(app)
         print(f"API: {settings.public_url}  Inbox: {settings.public_url}/dev", flush=True)
+        scheduler = start_scheduler(app)
         server.serve_forever()
+        stop_scheduler(scheduler)
 
 
 def _start_http_server(app: Flask) -> WSGIServer:

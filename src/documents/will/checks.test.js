@@ -24,14 +24,9 @@ const eva = buildBeneficiary({
   relationship: 'child',
   dob: '2004-01-01',
 });
-const deceasedChildPlan = addPerson(basePlan, { ...eva, isDeceased: true });
 
 function updateWill(answers, plan = basePlan) {
   return updateAnswers(plan, 'will', answers);
-}
-
-function updateCar(fields, plan = basePlan) {
-  return updateAsset(plan, 'car', fields);
 }
 
 function listFindings(plan) {
@@ -142,7 +137,7 @@ it.each([
   [
     'asset_outside_will',
     'Your Car skips this will',
-    updateCar({ transferMethod: 'trust' }),
+    updateAsset(basePlan, 'car', { transferMethod: 'trust' }),
     { assetId: 'car' },
   ],
   [
@@ -154,7 +149,7 @@ it.each([
   [
     'allocation_incomplete',
     'Car is 62% assigned',
-    updateCar({ allocations: buildShares({ ana: '62.00' }) }),
+    updateAsset(basePlan, 'car', { allocations: buildShares({ ana: '62.00' }) }),
     { assetId: 'car' },
   ],
   [
@@ -184,7 +179,7 @@ it.each([
   [
     'deceased_child_descendants',
     'Did Eva have children?',
-    deceasedChildPlan,
+    addPerson(basePlan, { ...eva, isDeceased: true }),
     { stepId: 'residue' },
   ],
   [

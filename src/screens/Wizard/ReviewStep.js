@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { FindingNotice } from '../../components/FindingNotice';
+import { FieldError, Notice, Text } from '../../components/ui';
+import {
+  createChangePosition,
+  getPreviousPosition,
+  listUnfinishedSteps,
+} from '../../documents/questions';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useServices } from '../../hooks/useServices';
+import { getErrorMessage } from '../../locales/i18n';
+import { generateDocument } from '../../redux/documentThunks';
+import { layout } from '../../styles/layout';
+import { FormGuideNotice } from './FormGuideNotice';
+import { OutcomeList } from './OutcomeList';
+import { WizardFrame } from './WizardFrame';
+import { useWizardText } from './useWizardText';
+
+function UnfinishedNotice({ context, step, onPress }) {
+  const { t } = useTranslation('wizard');
+  const formatText = useWizardText(context);
+  const topic = formatText(step, 'topic');
+  return (
+    <Notice
+      icon="create"
+      title={t('review.unfinishedTitle', { topic })}
+      message={t('review.unfinishedMessage')}
+      actionLabel={t('review.finish')}
+      onPress={onPress}
+    />
+  );
+}
+
+export function ReviewStep({ context, position, onMove }) {
+  const { type, offer, findings } = context;
+  const { t } = useTranslation('wizard');
+  const { haptics } = useServices();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const [generationError, setGenerationError] = useState(null);
+  const blockingCount = findings.filter((finding) => finding.isBlocking).length;
+  useAnnouncement(t('review.title'));
+
+  const [createDocument, isGenerating] = useAsyncAction(async () => {
+    setGenerationError(null);
+    await dispatch(generateDocument(type));
+    haptics.playSuccess();
+    // popTo replaces the wizard when no Preview is below it.
+    if (navigation.isFocused()) navigation.popTo('Preview', { type });
+  }, setGenerationError);
+
+  const [leaveReview] = useAsyncAction(async (nextPosition) => {
+    if (!isGenerating) await onMove(nextPosition);
+  });
+  const changeStep = (stepId) => leaveReview(createChangePosition(stepId));
+
+  function getActionLabel() {
+    if (isGenerating) return t('review.creating');
+    if (generationError) return t('common:retry');
+    return offer.kind === 'document' ? t(`review.create.${type}`) : t('review.createGuide');
+  }
+
+  function getFooterError() {
+    if (blockingCount > 0) return t('review.blocked', { count: blockingCount });
+    return generationError && getErrorMessage(generationError);
+  }
+
+  return (
+    <WizardFrame
+      context={context}
+      stepId={position.stepId}
+      onBack={() => leaveReview(getPreviousPosition(context, position))}
+      footer={<FieldError error={getFooterError()} />}
+      action={{
+        label: getActionLabel(),
+        isLoading: isGenerating,
+        disabled: blockingCount > 0,
+        onPress: createDocument,
+      }}
+    >
+      <Text role="heading" variant="display">
+        {t('review.title')}
+      </Text>
+      {findings.map((finding, index) => (
+        <FindingNotice key={index} finding={finding} type={type} onFixStep={changeStep} />
+      ))}
+      {listUnfinishedSteps(context).map((step) => (
+        <UnfinishedNotice
+          key={step.id}
+          context={context}
+          step={step}
+          onPress={() => changeStep(step.id)}
+        />
+      ))}
+      <FormGuideNotice context={context} />
+      <OutcomeList context={context} onChangeStep={changeStep} />
+      <Text variant="secondary" style={layout.centerText}>
+        {t('review.disclaimer')}
+      </Text>
+    </WizardFrame>
+  );
+}

@@ -62,11 +62,17 @@ async function renderRegionFiles(browser, region, currentDate) {
   return [...pdfFiles, ...variantFiles];
 }
 
+/** Returns `[label, text]` for a rule, in words that a reader who is not a programmer expects. */
+function formatRule([field, value]) {
+  const label = field.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
+  if (value === null) return [label, 'none'];
+  if (typeof value === 'boolean') return [label, value ? 'yes' : 'no'];
+  if (typeof value === 'object') return [label, renderLines(Object.values(value))];
+  return [label, String(value).replaceAll('_', ' ')];
+}
+
 function renderIndexEntry(type, region, files) {
-  const ruleRows = Object.entries(RULE_GETTERS[type](region)).map(([field, value]) => [
-    field,
-    typeof value === 'string' ? value : JSON.stringify(value, null, 1),
-  ]);
+  const ruleRows = Object.entries(RULE_GETTERS[type](region)).map(formatRule);
   const links = files
     .filter((file) => file.type === type)
     .map(({ fileName }) => html`<a href="${region}/${fileName}">${fileName}</a>`);

@@ -30,7 +30,8 @@ test.describe('an estate plan with 500 assets', () => {
 
     const wholeRows = pages.flatMap(
       ({ lines }) =>
-        lines.join(' ').match(/Lot \d+ Real estate About \$1,000\s*Goes to: Ana Ruiz, 100%/g) ?? [],
+        lines.join(' ').match(/Lot \d+ Real estate About \$1,000 My wish[^:]*: Ana Ruiz, 100%/g) ??
+        [],
     );
     expect(wholeRows).toHaveLength(500);
   });

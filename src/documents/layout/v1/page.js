@@ -113,6 +113,7 @@ const STYLES = html`<style>
   }
   .fact {
     gap: 1rem;
+    margin: 0;
     padding: 0.35rem 0;
     border-top: 0.06rem solid #999;
   }

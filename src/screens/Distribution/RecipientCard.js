@@ -1,0 +1,108 @@
+import { useRecyclingState } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { PersonAvatar } from '../../components/PersonAvatar';
+import { Badge, Button, Icon, ListCard, ListItem, Text } from '../../components/ui';
+import { ASSET_TYPE_ICONS } from '../../constants/icons';
+import { SPACING } from '../../constants/theme';
+import { formatPercent } from '../../lib/allocations';
+import { formatMoney } from '../../lib/money';
+import { formatList } from '../../lib/names';
+import { selectAssetsById } from '../../redux/distributionSelectors';
+import { layout } from '../../styles/layout';
+
+const COLLAPSED_ASSET_COUNT = 6;
+
+function formatValues(values) {
+  return values.map(({ value, currency }) => formatMoney(value, currency));
+}
+
+function GiftRow({ icon, description, values, isOutsideWill }) {
+  const { t } = useTranslation('distribution');
+  return (
+    <View accessible style={styles.gift}>
+      <Icon name={`${icon}-outline`} color="secondaryText" />
+      <View style={styles.giftText}>
+        <View style={layout.wrap}>
+          <Text style={styles.description}>{description}</Text>
+          <Text color="secondaryText">{formatList(formatValues(values))}</Text>
+        </View>
+        {isOutsideWill && (
+          <View style={layout.wrap}>
+            <Badge label={t('outsideWill')} />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function RecipientCard({ recipient }) {
+  const { t } = useTranslation('distribution');
+  const assetsById = useSelector(selectAssetsById);
+  const { key, kind, person, assetShares, cashGifts, residue, totals } = recipient;
+  const [isExpanded, setIsExpanded] = useRecyclingState(false, [key]);
+  const visibleShares = isExpanded ? assetShares : assetShares.slice(0, COLLAPSED_ASSET_COUNT);
+  const isPerson = kind === 'person';
+
+  return (
+    <ListCard>
+      <ListItem
+        icon={isPerson ? null : 'people'}
+        tone="neutral"
+        leading={isPerson && <PersonAvatar beneficiary={person} />}
+        title={t(`recipient.${kind}`, { name: person?.fullName })}
+        subtitle={totals.length > 0 && t('estimate', { amounts: formatList(formatValues(totals)) })}
+      />
+      <View style={styles.gifts}>
+        {!isPerson && <Text variant="secondary">{t(`explanation.${kind}`)}</Text>}
+        {visibleShares.map((share, index) => {
+          const asset = assetsById.get(share.assetId);
+          return (
+            <GiftRow
+              key={index}
+              icon={ASSET_TYPE_ICONS[asset.type]}
+              description={t('assetShare', {
+                percent: formatPercent(share.percent),
+                asset: asset.name,
+              })}
+              values={share.value ? [share] : []}
+              isOutsideWill={share.isOutsideWill}
+            />
+          );
+        })}
+        {visibleShares.length < assetShares.length && (
+          <Button
+            variant="link"
+            label={t('showAllAssets', { assetCount: assetShares.length })}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+        {cashGifts.map(({ amount, currency, isForPetCare }, index) => (
+          <GiftRow
+            key={index}
+            icon={isForPetCare ? 'paw' : 'cash'}
+            description={isForPetCare ? t('petCareGift') : t('cashGift')}
+            values={[{ value: amount, currency }]}
+          />
+        ))}
+        {residue && (
+          <GiftRow
+            icon="pie-chart"
+            description={t('residue', { percent: formatPercent(residue.percent) })}
+            values={residue.values}
+          />
+        )}
+      </View>
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  gifts: { gap: SPACING.md, paddingVertical: SPACING.md },
+  gift: { flexDirection: 'row', gap: SPACING.md },
+  giftText: { flex: 1, gap: SPACING.xs },
+  description: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+});

@@ -1,0 +1,142 @@
+import { screen } from '@testing-library/react-native';
+
+import omittedChildPlan from '../../../dev/plans/blocked-omitted-child.json';
+import familyPlan from '../../../dev/plans/family-colorado.json';
+import { buildAsset, buildBeneficiary, buildPlan } from '../../../test/builders';
+import { updateAsset } from '../../../test/planEdits';
+import {
+  createTestContext,
+  launchApp,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../test/renderApp';
+import { buildDocumentInput } from '../../documents';
+import { navigationRef } from '../../navigation/navigationRef';
+import { createUserStorage } from '../../sync/jsonStorage';
+
+function updateWill(plan, fields) {
+  return { ...plan, documents: [{ ...plan.documents[0], ...fields }] };
+}
+
+const readyPlan = updateWill(familyPlan, {
+  status: 'ready',
+  generatedAt: familyPlan.exportedAt,
+  pdfFileKey: 'will-1',
+  inputSnapshot: buildDocumentInput('will', familyPlan, '2027-01-09'),
+});
+
+describe('Home', () => {
+  it('invites a new planner to start the will', async () => {
+    await renderApp();
+
+    expect(screen.getByRole('heading', { name: 'Start with your free will' })).toBeOnTheScreen();
+  });
+
+  it('marks each of the six parts as done or not done', async () => {
+    await renderApp({ plan: readyPlan });
+
+    const labels = screen
+      .getAllByRole('button', { name: /done:/ })
+      .map((card) => card.props.accessibilityLabel);
+    expect(labels).toEqual([
+      'Profile, done: Complete',
+      'Assets, not done: 3 of 4 split',
+      'Beneficiaries, done: 6 added',
+      'Will, done: Ready',
+      'POA, not done: Not started',
+      'Monitoring, not done: Off',
+    ]);
+  });
+
+  it('opens an incomplete asset from its warning', async () => {
+    await renderApp({ plan: familyPlan });
+
+    await pressButton(/Savings is 62% assigned/);
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'AssetEdit',
+      params: { assetId: 'savings' },
+    });
+  });
+
+  it('opens the wizard step that fixes a blocking finding', async () => {
+    await renderApp({ plan: updateWill(omittedChildPlan, { currentStepId: 'review' }) });
+
+    await pressButton(/Ray/);
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'Wizard',
+      params: { stepId: 'omissions' },
+    });
+  });
+
+  it('regenerates an outdated will', async () => {
+    const { listServerRecords } = await renderApp({
+      plan: updateAsset(readyPlan, 'house', { name: 'Lake cabin' }),
+    });
+
+    await pressButton('Regenerate');
+
+    expect(JSON.stringify(listServerRecords('document')[0].inputSnapshot)).toContain('Lake cabin');
+  });
+
+  it('shows a record that the server rejected, with the reason', async () => {
+    const context = await createTestContext();
+    const record = {
+      type: 'asset',
+      id: 'house',
+      updatedAt: familyPlan.exportedAt,
+      data: buildAsset({}, { unknown: '100.00' }),
+      pending: true,
+    };
+    await createUserStorage(context.services.asyncStorage, context.account.user.id).writeValue(
+      'record:asset:house',
+      record,
+    );
+
+    await launchApp(context);
+
+    expect(screen.getByRole('button', { name: /House didn’t sync/ })).toHaveTextContent(
+      /Check who gets it/,
+    );
+  });
+});
+
+describe('Who gets what', () => {
+  async function openDistribution(plan) {
+    await renderApp({ plan });
+    await pressButton(/Who gets what/);
+  }
+
+  it("states a person's share in words", async () => {
+    await openDistribution(familyPlan);
+
+    expect(screen.getByText('50% of House on Alder Street')).toBeOnTheScreen();
+  });
+
+  it('marks an asset that passes outside the will', async () => {
+    await openDistribution(familyPlan);
+
+    expect(screen.getByText('Passes outside your will')).toBeOnTheScreen();
+  });
+
+  it('gives the residue to the contingent beneficiaries if the spouse dies first', async () => {
+    await openDistribution(familyPlan);
+
+    await pressControl('radio', 'David');
+
+    expect(screen.getAllByText('50% of everything else')).toHaveLength(2);
+  });
+
+  it('keeps the totals of two currencies apart', async () => {
+    const assets = [
+      buildAsset({ estValue: '300.00' }, { ana: '100.00' }),
+      buildAsset({ id: 'flat', estValue: '200.00', currency: 'EUR' }, { ana: '100.00' }),
+    ];
+
+    await openDistribution(buildPlan({ beneficiaries: [buildBeneficiary()], assets }));
+
+    expect(screen.getByText('About €200 and $300')).toBeOnTheScreen();
+  });
+});

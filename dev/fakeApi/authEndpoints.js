@@ -19,6 +19,8 @@ function createAccount(database, { authProvider, email, providerToken }) {
     records: createRecordTable(database.clock),
     files: new Map(),
     entitlements: [],
+    monitor: {},
+    devices: new Map(),
     changeListeners: new Set(),
   };
   database.accounts.push(account);

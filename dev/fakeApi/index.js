@@ -1,6 +1,7 @@
 import { ApiError } from '../../src/api/ApiError';
 import { createAccountEndpoints } from './accountEndpoints';
 import { createAuthEndpoints, createSession, findOrCreateEmailAccount } from './authEndpoints';
+import { createMonitorEndpoints } from './monitorEndpoints';
 
 // Values cross the boundary as JSON does over HTTP, so the two sides share no object.
 function copyValue(value) {
@@ -45,6 +46,7 @@ export function createFakeServer(clock) {
     const endpoints = {
       ...createAuthEndpoints(database),
       ...createAccountEndpoints({ database, token, getAccount }),
+      ...createMonitorEndpoints({ database, getAccount }),
     };
     const requestFunctions = Object.entries(endpoints).map(([name, handleRequest]) => [
       name,

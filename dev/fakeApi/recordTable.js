@@ -52,6 +52,12 @@ export function createRecordTable(clock) {
       return serializeChange(findChange(type, id));
     },
 
+    /** Returns the live records of `type`, as `[{id, ...data}]`. */
+    listRecords: (type) =>
+      [...changesByKey.values()]
+        .filter((change) => change.type === type && change.data !== null)
+        .map((change) => ({ id: change.id, ...serializeChange(change).data })),
+
     getChanges(sinceRevision) {
       const laterChanges = [...changesByKey.values()]
         .filter((change) => change.revision > sinceRevision)

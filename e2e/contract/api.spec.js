@@ -1,19 +1,8 @@
 import { expect, test } from '@playwright/test';
 
-import { createFakeServer } from '../../dev/fakeApi';
-import { createApi } from '../../src/api/createApi';
 import { buildAsset, buildBeneficiary } from '../../test/builders';
-import { createEmailAddress, listMessages } from '../support/accounts';
-import { API_URL } from '../support/environment';
-
-// Jest tests run against the in-memory stand-in, so it must behave as the real server does.
-const SERVERS = {
-  'the in-memory stand-in': createFakeServer({ getTime: Date.now }),
-  'the real server': {
-    createApi: (options) => createApi({ ...options, baseUrl: API_URL }),
-    getEmailCode: async (email) => /\b\d{6}\b/.exec((await listMessages(email)).at(-1).text)[0],
-  },
-};
+import { createEmailAddress } from '../support/accounts';
+import { SERVERS, signIn } from './servers';
 
 const EARLIER = '2020-01-01T00:00:00.001Z';
 const LATER = '2020-01-01T00:00:00.002Z';
@@ -25,18 +14,13 @@ for (const [serverName, server] of Object.entries(SERVERS)) {
     let token;
     let api;
 
-    async function signIn(address) {
-      await server.createApi().requestEmailCode(address);
-      return server.createApi().verifyEmailCode(address, await server.getEmailCode(address));
-    }
-
     const putRecord = (type, { id, ...data }, updatedAt = EARLIER) =>
       api.putRecord({ type, id, updatedAt, data });
     const deleteRecord = (type, id) => api.deleteRecord({ type, id, updatedAt: EARLIER });
 
     test.beforeEach(async () => {
       email = createEmailAddress();
-      ({ token } = await signIn(email));
+      ({ token } = await signIn(server, email));
       api = server.createApi({ token });
     });
 
@@ -51,7 +35,7 @@ for (const [serverName, server] of Object.entries(SERVERS)) {
     });
 
     test('opens the same account for the same address', async () => {
-      const { user } = await signIn(email);
+      const { user } = await signIn(server, email);
 
       expect(await api.getAccount()).toEqual({ user });
     });
@@ -144,7 +128,9 @@ for (const [serverName, server] of Object.entries(SERVERS)) {
     test("hides one user's records from another", async () => {
       await putRecord('asset', buildAsset());
 
-      const otherApi = server.createApi({ token: (await signIn(createEmailAddress())).token });
+      const otherApi = server.createApi({
+        token: (await signIn(server, createEmailAddress())).token,
+      });
 
       expect((await otherApi.getChanges(0)).changes).toEqual([]);
     });

@@ -30,13 +30,14 @@ export function createAccountCache({ api, userStorage, storedValues, onAccountCh
       if (refreshedInvalidationCount === invalidationCount) return;
       const startInvalidationCount = invalidationCount;
       const startAccount = account;
-      const [{ user }, { entitlements }] = await Promise.all([
+      const [{ user }, { entitlements }, monitor] = await Promise.all([
         api.getAccount(),
         api.getEntitlements(),
+        api.getMonitor(),
       ]);
       // An update that arrived during the requests is newer than their responses.
       if (account !== startAccount) return;
-      await updateAccount({ user, entitlements });
+      await updateAccount({ user, entitlements, monitor });
       refreshedInvalidationCount = startInvalidationCount;
     },
   };

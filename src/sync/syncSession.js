@@ -25,8 +25,18 @@ export async function openSyncSession({ services, userId, token, listeners }) {
   const serverClock = createServerClock({ ...storage, clock: services.clock });
   const api = services.createApi({ token, signal, onServerTime: serverClock.setTime });
   const { onRecordsChange, onAccountChange, onStatusChange, onSessionEnd } = listeners;
-  const recordStore = createRecordStore({ ...storage, serverClock, onRecordsChange });
   const accountCache = createAccountCache({ ...storage, api, onAccountChange });
+  const recordStore = createRecordStore({
+    ...storage,
+    serverClock,
+    onRecordsChange(records) {
+      // The server derives the monitor's missingPrerequisites from these two types.
+      if (records.some(({ type }) => type === 'asset' || type === 'beneficiary')) {
+        accountCache.invalidateAccount();
+      }
+      onRecordsChange(records);
+    },
+  });
   const pdfStore = createPdfStore({ ...storage, api, pdfDirectory });
   const changeFeed = createChangeFeed({ ...storage, api, recordStore });
   const { requestSync, waitUntilIdle } = createSyncScheduler(runSync, signal);

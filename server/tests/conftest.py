@@ -5,10 +5,12 @@ A module changes the app by overriding the `settings` or `services` fixture.
 
 import os
 import socket
+import ssl
 from datetime import UTC, datetime, timedelta
 
 import flask_migrate
 import pytest
+import trustme
 from sqlalchemy import create_engine, make_url
 
 from dev.app import create_dev_app, create_dev_services
@@ -137,3 +139,18 @@ def advance_real_time(time_machine):
     """Return a function that moves the system time, by the keyword arguments of timedelta."""
     time_machine.move_to(datetime.now(UTC))
     return lambda **duration: time_machine.shift(timedelta(**duration))
+
+
+@pytest.fixture
+def create_server_context(tmp_path, monkeypatch):
+    """Return a function that makes a TLS context with a trusted certificate for a hostname."""
+    authority = trustme.CA()
+    authority.cert_pem.write_to_path(tmp_path / "authority.pem")
+    monkeypatch.setenv("SSL_CERT_FILE", str(tmp_path / "authority.pem"))
+
+    def create(hostname):
+        context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
+        authority.issue_cert(hostname).configure_cert(context)
+        return context
+
+    return create

@@ -3,7 +3,6 @@ import ssl
 from dataclasses import replace
 
 import pytest
-import trustme
 from aiosmtpd.smtp import AuthResult
 from pydantic import SecretStr
 
@@ -25,20 +24,6 @@ def open_connection(port, **setting_overrides):
 def send_mail(port, mail=MAIL, **setting_overrides):
     with open_connection(port, **setting_overrides) as connection:
         connection.send_mail(mail)
-
-
-@pytest.fixture
-def create_server_context(tmp_path, monkeypatch):
-    authority = trustme.CA()
-    authority.cert_pem.write_to_path(tmp_path / "authority.pem")
-    monkeypatch.setenv("SSL_CERT_FILE", str(tmp_path / "authority.pem"))
-
-    def create(hostname):
-        context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
-        authority.issue_cert(hostname).configure_cert(context)
-        return context
-
-    return create
 
 
 @pytest.fixture

@@ -12,7 +12,7 @@ summary { cursor: pointer; }
 .item { margin: 12px 0; padding: 16px; background: var(--field); border-radius: 16px; }
 .item .secondary { margin: 0; font-size: 0.875rem; }
 .item .button, .item label { margin-top: 12px; }
-.item input { margin: 0; background: var(--surface); }
+.item input { margin: 8px 0 0; background: var(--surface); }
 .badge { margin-right: 4px; padding: 3px 10px; background: var(--accent-tint); border-radius: 12px; color: var(--accent); font-size: 0.8125rem; font-weight: 700; }
 .button-row { display: grid; grid-template-columns: repeat(auto-fit, minmax(110px, 1fr)); gap: 8px; }
 .button-small { min-height: 44px; padding: 8px; font-size: 1rem; }
@@ -53,7 +53,7 @@ summary { cursor: pointer; }
 <p class="secondary">None yet. Turn on monitoring in the app, or start with a sample.</p>
 {% endfor %}
 <form method="post" action="{{ url_for('dev.add_sample_planner') }}">
-  <button class="button button-small{{ ' button-outlined' if monitors else '' }}">Add a sample planner</button>
+  <button class="button button-small{{ ' button-tinted' if monitors else '' }}">Add a sample planner</button>
 </form>
 
 <h2>Inbox</h2>

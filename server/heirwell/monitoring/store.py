@@ -36,6 +36,7 @@ def save_monitors(monitors: Sequence[MonitorSnapshot]) -> None:
     statement = insert(Monitor).execution_options(render_nulls=True)
     new_values = {name: statement.excluded[name] for name in COLUMN_NAMES if name != "user_id"}
     upsert = statement.on_conflict_do_update(index_elements=[Monitor.user_id], set_=new_values)
-    db.session.execute(upsert, [vars(monitor) for monitor in monitors])
-    for monitor in monitors:
-        announce_account_change(monitor.user_id)
+    rows = [vars(monitor) for monitor in monitors]
+    # Without RETURNING, SQLAlchemy sends an upsert once per row.
+    for user_id in db.session.scalars(upsert.returning(Monitor.user_id), rows):
+        announce_account_change(user_id)

@@ -15,6 +15,8 @@ def register_device(
     claims: SessionClaims, device_id: str, push_token: str | None, push_permission: PushPermission
 ) -> None:
     lock_user(claims.user_id)
+    # One device per session, which bounds the number of pushes for a reminder.
+    db.session.execute(delete(Device).filter_by(session_id=claims.session_id))
     if push_token:
         # A phone that signed out offline still has a live session for its previous user.
         db.session.execute(delete(Device).filter_by(push_token=push_token))

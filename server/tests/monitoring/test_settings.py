@@ -50,7 +50,7 @@ def test_turning_on_needs_a_verifier(off_monitor):
 
 def test_turning_on_needs_a_notifiable_beneficiary_with_an_allocation(off_monitor):
     off_monitor.save_beneficiary("leo", notifiable=False)
-    off_monitor.device.delete_record("asset", "House")
+    off_monitor.device.delete_record("asset", "house")
 
     assert get_error(off_monitor.put_settings()) == (422, "monitor_not_ready")
 

@@ -36,7 +36,16 @@ def test_missing_setting_is_named(monkeypatch, name):
 
 
 @pytest.mark.parametrize(
-    "name", ["DATABASE_URL", "SECRET_KEY", "ENCRYPTION_KEYS", "FACEBOOK_APP_ID"]
+    "name",
+    [
+        "DATABASE_URL",
+        "SECRET_KEY",
+        "ENCRYPTION_KEYS",
+        "FACEBOOK_APP_ID",
+        "SMS_GATEWAY_ADDRESS",
+        "REPLY_ADDRESS",
+        "IMAP_HOST",
+    ],
 )
 def test_invalid_setting_is_named_without_its_value(monkeypatch, name):
     monkeypatch.setenv(name, "invalid-value")

@@ -3,6 +3,7 @@
 import re
 from datetime import timedelta
 
+from heirwell.database import db
 from heirwell.monitoring.job import advance_due_monitors
 from heirwell.monitoring.replies import read_replies
 from heirwell.notifications.delivery import deliver_due_messages
@@ -75,7 +76,7 @@ class MonitorDriver:
             notes="Private note",
             allocations=build_allocations(**percents_by_beneficiary_id),
         )
-        self.device.save_record("asset", asset_id or name, asset)
+        self.device.save_record("asset", asset_id or name.lower(), asset)
 
     def put_settings(self, **overrides):
         return self.device.put("/monitor", json=build_settings(**overrides))
@@ -106,6 +107,7 @@ class MonitorDriver:
     def run_job(self, job_function):
         with self._app.app_context():
             job_function()
+            db.session.commit()
 
     def run_jobs(self):
         for job_function in (read_replies, advance_due_monitors, deliver_due_messages):
@@ -153,6 +155,9 @@ class MonitorDriver:
         assert self.post_confirmation().status_code == 200
         self.run_jobs()
 
-    def send_reply(self, content):
+    def add_reply(self, content):
         self._services.reply_mailbox.messages.append(content)
+
+    def send_reply(self, content):
+        self.add_reply(content)
         self.run_jobs()

@@ -14,9 +14,9 @@ def compose_notice(notice: Notice, url: str) -> MessageContent:
         heading="We are so sorry for your loss",
         paragraphs=[
             f"Dear {notice['beneficiary_name']},",
-            f"{planner_name} asked us to write to you when the time came. Someone they trusted "
-            "has confirmed that they have died. If this is how you are hearing the news, we are "
-            "deeply sorry.",
+            f"{planner_name} asked us to write to you when the time came. We are very sad to tell "
+            "you that they have died. Someone they trusted has confirmed it. If this is how you "
+            "are hearing the news, we are deeply sorry.",
             "They thought of you, and wanted you to know what they had set aside for you:",
         ],
         table_rows=rows,
@@ -29,8 +29,8 @@ def compose_notice(notice: Notice, url: str) -> MessageContent:
         ],
         footer=f"{planner_name} used Heirwell to plan their estate. This list is only for you. "
         "We won’t write again, and we will never ask you for money or personal details.",
-        short_text=f"Heirwell: We are so sorry. Someone {planner_name} trusted has confirmed "
-        f"their death. They recorded this for {notice['beneficiary_name']}: "
+        short_text=f"Heirwell: We are so sorry. {planner_name} has died, as someone they trusted "
+        f"has confirmed. They recorded this for {notice['beneficiary_name']}: "
         f"{_summarize_rows(rows)}. The signed will and providers' forms decide. {url}",
     )
 

@@ -17,7 +17,7 @@
             </tr>
             <tr>
               <td style="padding: 28px 24px 12px; background: #FFFFFF; border-radius: 22px;">
-                <h1 style="margin: 0 0 16px; font-size: 24px; font-weight: 800; line-height: 1.25;">{% block heading required %}{% endblock %}</h1>
+                <h1 style="margin: 0 0 16px; font-size: 24px; font-weight: 800; line-height: 1.25; text-wrap: balance;">{% block heading required %}{% endblock %}</h1>
                 {% block content required %}{% endblock %}
               </td>
             </tr>

@@ -53,6 +53,7 @@ body {
   color: var(--text);
   font: 1.0625rem/1.55 -apple-system, 'Segoe UI', Roboto, sans-serif;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
 }
 
 header {
@@ -65,6 +66,7 @@ header {
 main {
   padding: 28px 24px;
   background: var(--surface);
+  border: 1px solid var(--track);
   border-radius: 22px;
 }
 
@@ -83,13 +85,14 @@ h1 {
   font-size: 1.625rem;
   font-weight: 800;
   line-height: 1.25;
+  text-wrap: balance;
 }
 
 .button {
   display: block;
   width: 100%;
   min-height: 54px;
-  padding: 14px 20px;
+  padding: 14px 10px;
   background: var(--primary-button);
   border: 0;
   border-radius: 18px;
@@ -108,13 +111,6 @@ h1 {
 .button-tinted {
   background: var(--accent-tint);
   color: var(--accent);
-}
-
-.button-outlined {
-  padding: 13px 12px;
-  background: none;
-  border: 1px solid var(--outline);
-  color: var(--text);
 }
 
 :focus-visible {

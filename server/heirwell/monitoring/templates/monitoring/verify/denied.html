@@ -5,5 +5,5 @@
 
 {% block content %}
 <p>You told us that {{ planner_name }} is alive. We have sent nothing to the people in their plan, and their regular check-ins will carry on.</p>
-<p>When you next speak, you might remind them to open Heirwell.</p>
+<p>When you next speak, you might remind them to open Heirwell. If you answered by mistake, we will ask you again after their next missed check-in.</p>
 {% endblock %}

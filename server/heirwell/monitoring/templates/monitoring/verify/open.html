@@ -5,13 +5,13 @@
 
 {% block content %}
 {% if has_error %}
-<p class="alert" role="alert">Your answer hasn’t been recorded yet. Please see below.</p>
+<p class="alert" role="alert">We haven’t recorded an answer yet.</p>
 {% endif %}
 <p>They asked us to turn to you if they ever stopped checking in. Please try to reach them first. If you aren’t sure, close this page and come back when you know.</p>
 
 <form method="post">
   <h2>If they are alive</h2>
-  <p class="secondary">Also choose this if they are ill, away or unable to answer. No one else in their plan is contacted.</p>
+  <p class="secondary">Also choose this if they are ill, away or unable to answer. We will contact no one in their plan.</p>
   <button class="button button-tinted" name="response" value="denied">They are alive</button>
 </form>
 
@@ -24,7 +24,7 @@
   {% if has_error %}
   <p id="confirmation-error" class="field-error">Please type the word CONFIRM here.</p>
   {% endif %}
-  <button class="button button-outlined">Confirm that they have died</button>
+  <button class="button button-tinted">Confirm that they have died</button>
 </form>
 {% endblock %}
 

@@ -77,3 +77,25 @@ export async function selectDate(label, calendarDate) {
   await pressButton(new RegExp(`^${label}`));
   await fillField('Date picker', calendarDate);
 }
+
+/** Performs a screen reader's custom action on the button `name`. */
+export async function performAccessibilityAction(name, actionName) {
+  const button = screen.getByRole('button', { name });
+  fireEvent(button, 'accessibilityAction', { nativeEvent: { actionName } });
+  await flushUpdates();
+}
+
+async function sendFromSecondDevice({ server, services }, endpointName, record) {
+  const api = server.createApi(server.createSession(TEST_EMAIL));
+  const updatedAt = new Date(services.clock.getTime()).toISOString();
+  await act(() => api[endpointName]({ ...record, updatedAt }));
+  await flushUpdates();
+}
+
+export function writeRemoteRecord(context, type, { id, ...data }) {
+  return sendFromSecondDevice(context, 'putRecord', { type, id, data });
+}
+
+export function deleteRemoteRecord(context, type, id) {
+  return sendFromSecondDevice(context, 'deleteRecord', { type, id });
+}

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
 import { RELATIONSHIPS } from '../constants/records';
-import { nameSchema } from './fieldSchemas';
+import { formatPhone } from './contacts';
+import {
+  nameSchema,
+  optionalEmailSchema,
+  optionalPhoneSchema,
+  optionalTextSchema,
+} from './fieldSchemas';
 
 /** The will treats a minor differently from an adult, so it needs the age of these people. */
 export function isChildOrStepchild({ relationship }) {
@@ -29,6 +35,22 @@ export const personSchema = z
     requireField('dob', 'dobRequired', (person) => person.dob || !isBirthDateRequired(person)),
   );
 
+// An empty e-mail or phone is null. An invalid one is undefined and has an error of its own.
+export const beneficiarySchema = personSchema
+  .safeExtend({
+    email: optionalEmailSchema,
+    phone: optionalPhoneSchema,
+    notifiable: z.boolean(),
+    notes: optionalTextSchema,
+  })
+  .check(
+    requireField(
+      'email',
+      'contactRequired',
+      ({ email, phone, isDeceased }) => isDeceased || email !== null || phone !== null,
+    ),
+  );
+
 export function getPersonFormValues({ fullName, relationship, dob, isDeceased }) {
   return {
     fullName: fullName ?? '',
@@ -38,11 +60,25 @@ export function getPersonFormValues({ fullName, relationship, dob, isDeceased })
   };
 }
 
+export function getBeneficiaryFormValues(beneficiary = { relationship: 'other' }) {
+  return {
+    ...getPersonFormValues(beneficiary),
+    email: beneficiary.email ?? '',
+    phone: beneficiary.phone ? formatPhone(beneficiary.phone) : '',
+    notifiable: Boolean(beneficiary.notifiable),
+    notes: beneficiary.notes ?? '',
+  };
+}
+
+export function hasContactDetails({ email, phone }) {
+  return Boolean(email?.trim() || phone?.trim());
+}
+
 /** Returns a beneficiary record in which no field contradicts another. */
 export function normalizeBeneficiary(fields) {
   const isCharity = fields.relationship === 'charity';
   const isDeceased = Boolean(fields.isDeceased) && !isCharity;
-  const hasContact = Boolean(fields.email || fields.phone);
+  const hasContact = hasContactDetails(fields);
   return {
     ...fields,
     dob: isCharity ? null : fields.dob,

@@ -1,26 +1,41 @@
 import { normalizeBeneficiary } from '../lib/beneficiaryForm';
-import { selectAssets } from './recordSelectors';
+import { removeWillGifts } from '../lib/personReferences';
+import { selectPersonReferences, selectWillAnswers } from './beneficiarySelectors';
+import { saveAnswers } from './documentThunks';
 import { saveRecord } from './recordThunks';
 
-function removeAllocations(beneficiaryId) {
+function removeSharesAndGifts(beneficiaryId) {
   return async (dispatch, getState) => {
-    for (const asset of selectAssets(getState())) {
+    const { assetShares, gifts } = selectPersonReferences(getState(), beneficiaryId);
+    for (const { asset } of assetShares) {
       const allocations = asset.allocations.filter(
         (allocation) => allocation.beneficiaryId !== beneficiaryId,
       );
-      if (allocations.length < asset.allocations.length) {
-        await dispatch(saveRecord('asset', { ...asset, allocations }));
-      }
+      await dispatch(saveRecord('asset', { ...asset, allocations }));
     }
+    if (gifts.length === 0) return;
+    const answers = removeWillGifts(selectWillAnswers(getState()), beneficiaryId);
+    await dispatch(saveAnswers('will', { answers }));
   };
 }
 
-/** Saves the person and resolves to their id. A person who has died loses every share. */
+/** Saves the person and resolves to their id. A person who has died loses every share and gift. */
 export function saveBeneficiary(fields) {
   return async (dispatch) => {
     const beneficiary = normalizeBeneficiary(fields);
-    const beneficiaryId = await dispatch(saveRecord('beneficiary', beneficiary));
-    if (beneficiary.isDeceased) await dispatch(removeAllocations(beneficiaryId));
-    return beneficiaryId;
+    if (beneficiary.id && beneficiary.isDeceased) {
+      await dispatch(removeSharesAndGifts(beneficiary.id));
+    }
+    return dispatch(saveRecord('beneficiary', beneficiary));
+  };
+}
+
+/** Keeps the person in the plan, with nothing, and has the will say that this is deliberate. */
+export function excludeFromWill(beneficiaryId) {
+  return async (dispatch, getState) => {
+    await dispatch(removeSharesAndGifts(beneficiaryId));
+    const excludedIds = new Set(selectWillAnswers(getState()).excludedBeneficiaryIds);
+    const answers = { excludedBeneficiaryIds: [...excludedIds.add(beneficiaryId)] };
+    await dispatch(saveAnswers('will', { answers }));
   };
 }

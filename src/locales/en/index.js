@@ -1,7 +1,10 @@
 export { default as about } from './about.json';
+export { default as assets } from './assets.json';
 export { default as auth } from './auth.json';
+export { default as beneficiaries } from './beneficiaries.json';
 export { default as changes } from './changes.json';
 export { default as common } from './common.json';
+export { default as currencies } from './currencies.json';
 export { default as distribution } from './distribution.json';
 export { default as documents } from './documents.json';
 export { default as errors } from './errors.json';
@@ -17,6 +20,7 @@ export { default as poaFindings } from './poaFindings.json';
 export { default as poaOptions } from './poaOptions.json';
 export { default as poaQuestions } from './poaQuestions.json';
 export { default as profile } from './profile.json';
+export { default as records } from './records.json';
 export { default as settings } from './settings.json';
 export { default as validation } from './validation.json';
 export { default as willQuestions } from './willQuestions.json';

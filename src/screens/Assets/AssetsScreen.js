@@ -1,6 +1,42 @@
-import { TabHeader } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
-export function AssetsScreen({ route }) {
-  return <Screen header={<TabHeader title={route.name} />} />;
+import { RecordListScreen } from '../../components/records';
+import { formatMoney } from '../../lib/money';
+import { selectAssetTotals } from '../../redux/assetSelectors';
+import { selectAssets } from '../../redux/recordSelectors';
+import { AssetRow } from './AssetRow';
+import { AssetsIllustration } from './AssetsIllustration';
+
+const renderAsset = ({ item }) => <AssetRow asset={item} />;
+
+export function AssetsScreen({ navigation }) {
+  const { t } = useTranslation('assets');
+  const assets = useSelector(selectAssets);
+  const totals = useSelector(selectAssetTotals);
+  const summary = [
+    t('assetCount', { count: assets.length }),
+    ...totals.map(({ value, currency }) => formatMoney(value, currency)),
+  ].join(' · ');
+
+  return (
+    <RecordListScreen
+      type="asset"
+      title={t('common:tabs.Assets')}
+      subtitle={assets.length > 0 ? summary : t('empty.subtitle')}
+      records={assets}
+      renderItem={renderAsset}
+      getSearchText={({ name, type, institution }) =>
+        [name, t(`common:assetType.${type}`), institution].join(' ')
+      }
+      emptyState={{
+        illustration: <AssetsIllustration />,
+        title: t('empty.title'),
+        message: t('empty.message'),
+        actionLabel: t('empty.action'),
+      }}
+      addLabel={t('add')}
+      onAdd={() => navigation.navigate('AssetEdit')}
+    />
+  );
 }

@@ -1,0 +1,110 @@
+import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { MAX_RECORD_COUNTS } from '../../constants/limits';
+import { SPACING } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { filterByQuery } from '../../lib/search';
+import { layout } from '../../styles/layout';
+import { TabHeader } from '../Header';
+import { Screen } from '../Screen';
+import { Button, IconButton, IconTile, SearchField, showToast, StateCard } from '../ui';
+
+// FlashList would otherwise anchor the visible row, and hide the matches of a search above it.
+const NO_SCROLL_ANCHOR = { disabled: true };
+
+const getRecordId = (record) => record.id;
+
+function NoMatchCard({ query, onClear }) {
+  const { t } = useTranslation('records');
+  useAnnouncement(t('noMatchTitle'));
+  return (
+    <StateCard
+      illustration={<IconTile icon="search" isLarge />}
+      title={t('noMatchTitle')}
+      message={t('common:noMatch', { query: query.trim() })}
+    >
+      <Button variant="tinted" label={t('showAll')} onPress={onClear} />
+    </StateCard>
+  );
+}
+
+/**
+ * A tab that lists and searches the `records` of `type`. `emptyState` holds StateCard's props and
+ * an `actionLabel`. `renderItem` must keep its identity, or every row renders with the list.
+ */
+export function RecordListScreen({
+  type,
+  title,
+  subtitle,
+  records,
+  renderItem,
+  getSearchText,
+  emptyState,
+  addLabel,
+  onAdd,
+}) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const listRef = useRef(null);
+  const countBeforeAddRef = useRef(Infinity);
+  const recordCount = records.length;
+  useScrollToTop(listRef);
+
+  // A new record is the last row, which can be off screen when its editor closes.
+  useFocusEffect(
+    useCallback(() => {
+      if (recordCount > countBeforeAddRef.current) listRef.current.scrollToEnd();
+      countBeforeAddRef.current = Infinity;
+    }, [recordCount]),
+  );
+
+  function handleAdd() {
+    if (recordCount >= MAX_RECORD_COUNTS[type]) {
+      showToast(t(`errors:${type}_limit_reached`), 'error');
+      return;
+    }
+    countBeforeAddRef.current = recordCount;
+    setQuery('');
+    onAdd();
+  }
+
+  const addButton = (
+    <IconButton icon="add" variant="primary" label={addLabel} onPress={handleAdd} />
+  );
+  const header = <TabHeader title={title} subtitle={subtitle} trailing={addButton} />;
+
+  if (recordCount === 0) {
+    return (
+      <Screen header={header}>
+        <StateCard {...emptyState}>
+          <Button label={emptyState.actionLabel} onPress={handleAdd} />
+        </StateCard>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header} isScrollable={false}>
+      <SearchField value={query} onChange={setQuery} style={styles.search} />
+      <FlashList
+        ref={listRef}
+        data={filterByQuery(records, query, getSearchText)}
+        renderItem={renderItem}
+        keyExtractor={getRecordId}
+        ListEmptyComponent={<NoMatchCard query={query} onClear={() => setQuery('')} />}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={layout.scrollContent}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: SPACING.lg, marginTop: SPACING.xs, marginBottom: SPACING.sm },
+});

@@ -1,0 +1,3 @@
+export { DeletableCard } from './DeletableCard';
+export { RecordEditorScreen } from './RecordEditorScreen';
+export { RecordListScreen } from './RecordListScreen';

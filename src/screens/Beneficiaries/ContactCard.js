@@ -1,0 +1,60 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FormField } from '../../components/FormField';
+import { Card, SwitchRow, Text, TextField } from '../../components/ui';
+import { hasContactDetails, isChildOrStepchild } from '../../lib/beneficiaryForm';
+import { layout } from '../../styles/layout';
+
+// The error for a missing contact is under the e-mail field, and a phone number also clears it.
+const PHONE_RULES = { deps: 'email' };
+
+export function ContactCard({ control }) {
+  const { t } = useTranslation('beneficiaries');
+  const values = useWatch({ control });
+  const hasContact = hasContactDetails(values);
+
+  return (
+    <Card style={layout.stack}>
+      <View>
+        <Text role="heading" variant="heading">
+          {t('contact.title')}
+        </Text>
+        <Text variant="secondary">
+          {isChildOrStepchild(values) ? t('contact.childHint') : t('contact.hint')}
+        </Text>
+      </View>
+      <FormField
+        control={control}
+        name="email"
+        component={TextField}
+        label={t('contact.email')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="off"
+        returnKeyType="next"
+      />
+      <FormField
+        control={control}
+        name="phone"
+        rules={PHONE_RULES}
+        component={TextField}
+        label={t('contact.phone')}
+        inputMode="tel"
+        autoComplete="off"
+        returnKeyType="done"
+      />
+      <FormField
+        control={control}
+        name="notifiable"
+        component={SwitchRow}
+        label={t('contact.notifiable')}
+        hint={hasContact ? t('contact.notifiableHint') : t('contact.notifiableDisabledHint')}
+        value={values.notifiable && hasContact}
+        disabled={!hasContact}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { Badge, Card, Icon, ListItem, Text } from '../../components/ui';
+import { ASSET_TYPE_ICONS, DOCUMENT_TYPE_ICONS } from '../../constants/icons';
+import { SPACING } from '../../constants/theme';
+import { formatPercent } from '../../lib/allocations';
+import { formatMoney } from '../../lib/money';
+import { getShortName } from '../../lib/names';
+import { selectPersonReferences } from '../../redux/beneficiarySelectors';
+
+const GIFT_ICONS = {
+  cashGifts: 'gift',
+  residuaryShares: 'pie-chart',
+  contingentShares: 'git-branch',
+  petCare: 'paw',
+};
+
+function AssetShareItem({ asset, percent }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListItem
+      icon={ASSET_TYPE_ICONS[asset.type]}
+      title={asset.name}
+      subtitle={
+        asset.transferMethod === 'will' ? t(`assetType.${asset.type}`) : t('assets:outsideWill')
+      }
+      trailing={
+        <>
+          <Badge tone="accent" label={formatPercent(percent)} />
+          <Icon name="chevron-forward" color="secondaryText" />
+        </>
+      }
+      onPress={() => navigation.navigate('AssetEdit', { assetId: asset.id })}
+    />
+  );
+}
+
+function GiftItem({ field, amount, percent }) {
+  const { t } = useTranslation('beneficiaries');
+  const size = percent ? formatPercent(percent) : amount && formatMoney(amount);
+  return (
+    <ListItem
+      icon={GIFT_ICONS[field]}
+      title={t(`gifts.${field}.title`)}
+      subtitle={t(`gifts.${field}.subtitle`)}
+      trailing={size ? <Badge tone="accent" label={size} /> : null}
+    />
+  );
+}
+
+export function SharesAndRoles({ beneficiary }) {
+  const { t } = useTranslation('beneficiaries');
+  const { assetShares, gifts, roles, isExcluded } = useSelector((state) =>
+    selectPersonReferences(state, beneficiary.id),
+  );
+  const name = getShortName(beneficiary);
+  const isEmpty = assetShares.length + gifts.length + roles.length === 0 && !isExcluded;
+  if (isEmpty && beneficiary.isDeceased) return null;
+
+  return (
+    <Card style={!isEmpty && styles.list}>
+      <Text role="heading" variant="heading">
+        {t('sharesAndRoles')}
+      </Text>
+      {isEmpty && <Text variant="secondary">{t('noSharesOrRoles', { name })}</Text>}
+      {isExcluded && (
+        <ListItem
+          icon="remove-circle"
+          tone="warning"
+          title={t('excluded')}
+          subtitle={t('excludedHint', { name })}
+        />
+      )}
+      {assetShares.map((share) => (
+        <AssetShareItem key={share.asset.id} {...share} />
+      ))}
+      {gifts.map((gift, index) => (
+        <GiftItem key={index} {...gift} />
+      ))}
+      {roles.map(({ documentType, role }) => (
+        <ListItem
+          key={`${documentType}:${role}`}
+          icon={DOCUMENT_TYPE_ICONS[documentType]}
+          tone="success"
+          title={t(`roles.${role}`)}
+          subtitle={t(`common:documentType.${documentType}`)}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: SPACING.xs },
+});

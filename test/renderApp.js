@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 
 import { App } from '../App';
 import { createFakeServer } from '../dev/fakeApi';
@@ -65,6 +65,11 @@ export async function pressControl(role, name) {
 }
 
 export const pressButton = (name) => pressControl('button', name);
+
+export async function pressDialogButton(dialogTitle, name) {
+  fireEvent.press(within(screen.getByLabelText(dialogTitle)).getByRole('button', { name }));
+  await flushUpdates();
+}
 
 export const openTab = (name) => pressControl('tab', name);
 

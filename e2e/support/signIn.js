@@ -1,0 +1,30 @@
+import { listMessages } from './accounts';
+import { expect, fillField, pressButton, selectDate } from './test';
+
+/** On an e-mail form, has a code sent to `email` and resolves to that code. */
+export async function requestCode(page, email) {
+  await fillField(page, 'E-mail address', email);
+  await pressButton(page, 'Send code');
+  await expect(page.getByRole('heading', { name: 'Check your e-mail' })).toBeVisible();
+  const messages = await listMessages(email);
+  return /\b\d{6}\b/.exec(messages.at(-1).text)[0];
+}
+
+export async function signInByEmail(page, email) {
+  await pressButton(page, 'Continue with e-mail');
+  await fillField(page, 'Six-digit code', await requestCode(page, email));
+}
+
+/** Fills the profile form as a married planner in Colorado. */
+export async function fillProfileForm(page) {
+  await fillField(page, 'Full legal name', 'Elena Moreno');
+  await selectDate(page, 'Date of birth', '1986-05-17');
+  await pressButton(page, 'State or region');
+  await page.getByRole('radio', { name: 'Colorado' }).click();
+  await page.getByRole('radio', { name: 'Married' }).click();
+}
+
+export async function completeOnboarding(page) {
+  await fillProfileForm(page);
+  await pressButton(page, 'Continue');
+}

@@ -1,0 +1,145 @@
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
+
+import { buildPlan, buildProfile } from '../../../test/builders';
+import {
+  fillField,
+  flushUpdates,
+  launchApp,
+  navigateTo,
+  pressButton,
+  renderApp,
+} from '../../../test/renderApp';
+
+let context;
+let authenticateUser;
+
+beforeEach(async () => {
+  context = await renderApp({
+    plan: buildPlan({ profile: buildProfile({ biometricLock: true }) }),
+  });
+  authenticateUser = context.services.biometrics.authenticateUser;
+  authenticateUser.mockClear().mockResolvedValue('cancelled');
+});
+
+async function emitAppStates(...appStates) {
+  for (const appState of appStates) {
+    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState)));
+    await flushUpdates();
+  }
+}
+
+const queryLockScreen = () => screen.queryByText('Heirwell is locked');
+
+describe('at launch', () => {
+  async function restartApp() {
+    screen.unmount();
+    await launchApp(context);
+  }
+
+  it('exposes nothing but the lock screen', async () => {
+    await restartApp();
+
+    expect(screen.getByRole('button')).toHaveAccessibleName('Unlock');
+    expect(screen.queryByText(/Elena/)).not.toBeOnTheScreen();
+    expect(
+      screen.getByRole('tab', { selected: true, includeHiddenElements: true }),
+    ).not.toBeVisible();
+  });
+
+  it('is locked by the time the splash screen hides', async () => {
+    const { hideSplashScreen } = context.services.systemUi;
+    hideSplashScreen.mockClear().mockImplementation(() => queryLockScreen() !== null);
+
+    await restartApp();
+
+    expect(hideSplashScreen).toHaveNthReturnedWith(1, true);
+  });
+
+  it.each(['authenticated', 'noPasscode'])('opens without a tap on result=%s', async (result) => {
+    authenticateUser.mockResolvedValue(result);
+
+    await restartApp();
+
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
+  it.each([
+    ['fails', async () => 'failed'],
+    ['throws', () => Promise.reject(new Error('Missing activity'))],
+  ])('stays locked with a message when the prompt %s', async (description, openPrompt) => {
+    authenticateUser.mockImplementation(openPrompt);
+
+    await restartApp();
+
+    expect(screen.getByText(/^We couldn’t confirm it’s you/)).toBeOnTheScreen();
+  });
+
+  it('announces nothing from the hidden screens', async () => {
+    context.server.isReachable = false;
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await restartApp();
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  });
+});
+
+describe('in the background', () => {
+  it('locks without opening the prompt', async () => {
+    await emitAppStates('background');
+
+    expect(queryLockScreen()).toBeOnTheScreen();
+    expect(authenticateUser).not.toHaveBeenCalled();
+  });
+
+  it('opens the prompt once on return', async () => {
+    await emitAppStates('background', 'active', 'inactive', 'active');
+
+    expect(authenticateUser).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps typed text', async () => {
+    await navigateTo('ProfileEdit');
+    await fillField('Full legal name', 'Elena Ruiz');
+    await emitAppStates('background', 'active');
+    authenticateUser.mockResolvedValue('authenticated');
+
+    await pressButton('Unlock');
+
+    expect(screen.getByLabelText('Full legal name')).toHaveDisplayValue('Elena Ruiz');
+  });
+
+  it('does not lock for the share sheet', async () => {
+    context.services.files.shareFile.mockReturnValue(new Promise(() => {}));
+    await navigateTo('Export');
+    await pressButton('Share');
+
+    await emitAppStates('background', 'active');
+
+    expect(queryLockScreen()).not.toBeOnTheScreen();
+  });
+});
+
+it('does not lock when iOS only makes the app inactive', async () => {
+  await emitAppStates('inactive', 'active');
+
+  expect(queryLockScreen()).not.toBeOnTheScreen();
+});
+
+it.each([
+  ['locked', ['background', 'active']],
+  ['in the app switcher', ['inactive']],
+])('removes an open sheet while %s', async (description, appStates) => {
+  await navigateTo('ProfileEdit');
+  await pressButton(/^State or region/);
+
+  await emitAppStates(...appStates);
+
+  expect(screen.queryByText('Alabama', { includeHiddenElements: true })).not.toBeOnTheScreen();
+});
+
+it('hides the plan from the app switcher', () => {
+  expect(context.services.appSwitcher.hideContent).toHaveBeenCalledTimes(1);
+  expect(context.services.appSwitcher.showContent).not.toHaveBeenCalled();
+});

@@ -8,9 +8,9 @@ from typing import Any
 
 from flask import current_app
 
+from heirwell.auth.models import User
 from heirwell.clock import format_timestamp, get_current_time
 from heirwell.database import db
-from heirwell.monitoring.models import Monitor
 from heirwell.monitoring.planners import Planner, load_planners
 from heirwell.monitoring.state_machine import MonitorSnapshot, MonitorState, compute_timeline
 from heirwell.monitoring.store import SELECT_MONITORS
@@ -65,8 +65,8 @@ class MonitorSummary:
 
 
 def summarize_monitors() -> list[MonitorSummary]:
-    """Describe the monitors with the latest check-ins."""
-    query = SELECT_MONITORS.order_by(Monitor.last_check_in.desc().nulls_last())
+    """Describe the monitors of the newest accounts."""
+    query = SELECT_MONITORS.join(User).order_by(User.created_at.desc())
     rows = db.session.execute(query.limit(MAX_LISTED_MONITORS))
     monitors = [MonitorSnapshot(*row) for row in rows]
     planners = load_planners([monitor.user_id for monitor in monitors])

@@ -3,7 +3,7 @@ from typing import Any
 from marshmallow import fields
 
 from heirwell.api import ApiBlueprint
-from heirwell.notifications.outbox import count_failed_messages
+from heirwell.notifications.outbox import count_failed_messages, count_retrying_messages
 from heirwell.schemas import CamelCaseSchema, Timestamp
 from heirwell.worker.runs import load_last_run_times
 
@@ -17,6 +17,7 @@ class HealthSchema(CamelCaseSchema):
         required=True,
         metadata={"description": "When each job last finished without an error, by job name."},
     )
+    retrying_message_count = fields.Integer(required=True)
     failed_message_count = fields.Integer(required=True)
 
 
@@ -28,5 +29,6 @@ def get_health() -> dict[str, Any]:
     return {
         "status": "ok",
         "worker_last_run": load_last_run_times(),
+        "retrying_message_count": count_retrying_messages(),
         "failed_message_count": count_failed_messages(),
     }

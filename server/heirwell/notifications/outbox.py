@@ -68,6 +68,11 @@ def count_failed_messages() -> int:
     return _count_messages(IS_FAILED)
 
 
+def count_retrying_messages() -> int:
+    is_queued = OutboxMessage.status == MessageStatus.QUEUED
+    return _count_messages(is_queued & (OutboxMessage.failure_count > 0))
+
+
 def count_recent_messages(user_id: UUID, kind: MessageKind, since: datetime) -> int:
     is_selected = (OutboxMessage.user_id == user_id) & (OutboxMessage.kind == kind)
     return _count_messages(is_selected & (OutboxMessage.created_at > since))

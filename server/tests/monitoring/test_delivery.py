@@ -53,6 +53,14 @@ def test_transient_failure_is_sent_by_the_retry(monitor, smtp_sink):
     assert monitor.get_log()["mia"] == ("email", "sent")
 
 
+def test_health_counts_a_message_that_awaits_its_retry(monitor, smtp_sink, client):
+    smtp_sink.refusals[BENEFICIARY] = "451 Try later"
+
+    monitor.confirm_and_deliver()
+
+    assert client.get("/health").json["retryingMessageCount"] == 1
+
+
 def test_failure_is_retried_three_times_in_a_day_under_one_message_id(monitor, replace_services):
     sender = FailingMailSender()
     replace_services(mail_sender=sender)

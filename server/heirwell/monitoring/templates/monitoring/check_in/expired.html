@@ -5,5 +5,5 @@
 
 {% block content %}
 <p>You are not checked in yet. Please use the link in our most recent message, or check in from the app.</p>
-<a class="button" href="heirwell://">Open Heirwell</a>
+<a class="button" href="heirwell://monitoring">Open Heirwell</a>
 {% endblock %}

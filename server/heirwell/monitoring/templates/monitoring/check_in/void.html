@@ -5,5 +5,5 @@
 
 {% block content %}
 <p>Since we sent it, you checked in, changed your settings, or a verifier answered for you. The app shows when your next check-in is due.</p>
-<a class="button button-tinted" href="heirwell://">Open Heirwell</a>
+<a class="button button-tinted" href="heirwell://monitoring">Open Heirwell</a>
 {% endblock %}

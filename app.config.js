@@ -38,8 +38,10 @@ module.exports = {
     allowBackup: false,
     // DETECT_SCREEN_CAPTURE has to stay: expo-screen-capture uses it at launch on Android 14.
     blockedPermissions: [
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
     intentFilters: appLinkHosts.map((host) => ({
       action: 'VIEW',

@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { registerApp } from '../../App';
 import { createApi } from '../../src/api/createApi';
+import { billing as productionBilling } from '../../src/services/billing';
 import { createId } from '../../src/services/createId';
 import { network } from '../../src/services/network';
 import { createFakeBilling, SANDBOX_PROMPT } from '../fakeBilling';
@@ -21,14 +22,18 @@ const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${window.location.host
 
 const clock = { getTime: () => Date.now() };
 
+// Opening /?billing=production shows the Paywall as a release does.
+const billing =
+  new URLSearchParams(window.location.search).get('billing') === 'production'
+    ? productionBilling
+    : createFakeBilling({ asyncStorage: AsyncStorage, clock }, () => chooseOutcome(SANDBOX_PROMPT));
+
 function ignoreCall() {}
 
 registerApp({
   appSwitcher: { hideContent: ignoreCall, showContent: ignoreCall },
   asyncStorage: AsyncStorage,
-  billing: createFakeBilling({ asyncStorage: AsyncStorage, clock }, () =>
-    chooseOutcome(SANDBOX_PROMPT),
-  ),
+  billing,
   biometrics,
   clock,
   createApi: (options) => createApi({ ...options, baseUrl: apiUrl }),

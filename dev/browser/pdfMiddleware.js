@@ -4,14 +4,15 @@ import { text as readText } from 'node:stream/consumers';
 
 import { launchChromium, printHtmlToPdf } from '../render/chromium';
 
+const PDFJS_DIRECTORY = path.join(__dirname, '../../node_modules/pdfjs-dist/legacy');
 const CONTENT_TYPES = { '.html': 'text/html', '.css': 'text/css', '.mjs': 'text/javascript' };
 
-const MODULES_BY_URL_PATH = new Map([
-  ['/pdf/viewer.html', './pdfViewer.html'],
-  ['/pdf/pdf.mjs', 'pdfjs-dist/legacy/build/pdf.min.mjs'],
-  ['/pdf/pdf.worker.mjs', 'pdfjs-dist/legacy/build/pdf.worker.min.mjs'],
-  ['/pdf/pdf_viewer.mjs', 'pdfjs-dist/legacy/web/pdf_viewer.mjs'],
-  ['/pdf/pdf_viewer.css', 'pdfjs-dist/legacy/web/pdf_viewer.css'],
+const FILE_PATHS_BY_URL_PATH = new Map([
+  ['/pdf/viewer.html', path.join(__dirname, 'pdfViewer.html')],
+  ['/pdf/pdf.mjs', path.join(PDFJS_DIRECTORY, 'build/pdf.min.mjs')],
+  ['/pdf/pdf.worker.mjs', path.join(PDFJS_DIRECTORY, 'build/pdf.worker.min.mjs')],
+  ['/pdf/pdf_viewer.mjs', path.join(PDFJS_DIRECTORY, 'web/pdf_viewer.mjs')],
+  ['/pdf/pdf_viewer.css', path.join(PDFJS_DIRECTORY, 'web/pdf_viewer.css')],
 ]);
 
 let browserPromise;
@@ -24,7 +25,7 @@ async function sendPdf(request, response) {
 }
 
 async function sendViewerFile(urlPath, response) {
-  const content = await readFile(require.resolve(MODULES_BY_URL_PATH.get(urlPath)));
+  const content = await readFile(FILE_PATHS_BY_URL_PATH.get(urlPath));
   response.writeHead(200, { 'Content-Type': CONTENT_TYPES[path.extname(urlPath)] }).end(content);
 }
 
@@ -32,6 +33,6 @@ async function sendViewerFile(urlPath, response) {
 export function handlePdfRequest(request, response, next) {
   const [urlPath] = request.url.split('?');
   if (request.method === 'POST' && urlPath === '/pdf/print') sendPdf(request, response).catch(next);
-  else if (MODULES_BY_URL_PATH.has(urlPath)) sendViewerFile(urlPath, response).catch(next);
+  else if (FILE_PATHS_BY_URL_PATH.has(urlPath)) sendViewerFile(urlPath, response).catch(next);
   else next();
 }

@@ -2,12 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../constants/theme';
+import { MAX_PINNED_FONT_SCALE, SPACING } from '../constants/theme';
 import { layout } from '../styles/layout';
 import { IconButton, Text } from './ui';
-
-// Headers do not scroll, so their text grows less than the content's.
-const MAX_HEADER_FONT_SCALE = 1.3;
 
 function HeaderRow({ leading, titleVariant, title, subtitle, trailing }) {
   return (
@@ -18,12 +15,12 @@ function HeaderRow({ leading, titleVariant, title, subtitle, trailing }) {
           role="heading"
           variant={titleVariant}
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" numberOfLines={2} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+          <Text variant="secondary" numberOfLines={2} maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             {subtitle}
           </Text>
         ) : null}

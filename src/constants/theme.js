@@ -6,6 +6,8 @@ export const MIN_TARGET_SIZE = 44;
 export const CONTROL_HEIGHT = 54;
 export const MAX_CONTENT_WIDTH = 640;
 export const MAX_FONT_SCALE = 2;
+// Headers, banners and footers do not scroll, so their text grows less than the content's.
+export const MAX_PINNED_FONT_SCALE = 1.3;
 
 export const TYPOGRAPHY = {
   display: { fontSize: 28, lineHeight: 34, fontWeight: '800', letterSpacing: -0.5 },

@@ -1,3 +1,4 @@
+export { formatStateName } from './layout/v1/jurisdictions';
 export { getDocumentOffer } from './offers';
 export {
   buildDocumentInput,
@@ -19,6 +20,7 @@ export {
   TREATMENT_CHOICES,
 } from './poa/choices';
 export { getAllowedChoices } from './poa/restrictions';
+export { hasTemplate } from './registry';
 export { buildSampleInput } from './sample';
 export {
   canServeAsFiduciary,

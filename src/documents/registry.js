@@ -32,3 +32,7 @@ export function getTemplate(type, templateVersion) {
   }
   return template;
 }
+
+export function hasTemplate(type, templateVersion) {
+  return templateVersion in getDefinition(type).templates;
+}

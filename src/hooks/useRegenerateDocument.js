@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
+import { REVIEW_STEP_ID } from '../documents/questions';
 import { generateDocument } from '../redux/documentThunks';
 import { useAsyncAction } from './useAsyncAction';
 import { useOpenWizard } from './useOpenWizard';
@@ -22,7 +23,7 @@ export function useRegenerateDocument() {
       if (navigation.isFocused()) navigation.navigate('Preview', { type }, { pop: true });
     } catch (error) {
       if (!REFUSAL_CODES.includes(error.code)) throw error;
-      openWizard(type, 'review');
+      openWizard(type, REVIEW_STEP_ID);
     }
   });
 }

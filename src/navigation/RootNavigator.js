@@ -12,9 +12,11 @@ import { WelcomeScreen } from '../screens/Auth/WelcomeScreen';
 import { BeneficiaryEditScreen } from '../screens/Beneficiaries/BeneficiaryEditScreen';
 import { DistributionScreen } from '../screens/Distribution/DistributionScreen';
 import { PreviewScreen } from '../screens/Documents/PreviewScreen';
+import { SignedCopyEditScreen } from '../screens/Documents/SignedCopyEditScreen';
 import { SigningScreen } from '../screens/Documents/SigningScreen';
 import { MonitoringScreen } from '../screens/Monitoring/MonitoringScreen';
 import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
+import { SampleScreen } from '../screens/Paywall/SampleScreen';
 import { OnboardingScreen } from '../screens/Profile/OnboardingScreen';
 import { ProfileEditScreen } from '../screens/Profile/ProfileEditScreen';
 import { AccountEmailCodeScreen } from '../screens/Settings/AccountEmailCodeScreen';
@@ -56,7 +58,9 @@ const SCREENS_BY_STAGE = {
       <Stack.Screen name="Wizard" component={WizardScreen} />
       <Stack.Screen name="Preview" component={PreviewScreen} />
       <Stack.Screen name="Signing" component={SigningScreen} />
+      <Stack.Screen name="SignedCopyEdit" component={SignedCopyEditScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} />
+      <Stack.Screen name="Sample" component={SampleScreen} />
       <Stack.Screen name="Monitoring" component={MonitoringScreen} />
       <Stack.Screen name="ProfileEdit" component={ProfileEditScreen} />
       <Stack.Screen name="AccountEmail" component={AccountEmailScreen} />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING } from '../../constants/theme';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '../../constants/theme';
 import { layout } from '../../styles/layout';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -14,21 +14,31 @@ export function Notice({
   title,
   message,
   actionLabel,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   ...props
 }) {
   const tintStyles = useTintStyles();
   const Container = props.onPress ? Touchable : View;
+  const textProps = { maxFontSizeMultiplier };
 
   return (
     <Container style={[layout.row, styles.notice, tintStyles[tone]]} {...props}>
       <Icon name={icon} size={22} color={tone} />
       <View style={[layout.fill, layout.wrap]}>
         <View style={styles.text}>
-          {title ? <Text variant="title">{title}</Text> : null}
-          {message ? <Text variant="secondary">{message}</Text> : null}
+          {title ? (
+            <Text variant="title" {...textProps}>
+              {title}
+            </Text>
+          ) : null}
+          {message ? (
+            <Text variant="secondary" {...textProps}>
+              {message}
+            </Text>
+          ) : null}
         </View>
         {actionLabel ? (
-          <Text variant="label" color={tone}>
+          <Text variant="label" color={tone} {...textProps}>
             {actionLabel}
           </Text>
         ) : null}

@@ -20,6 +20,7 @@ export { RiseIn } from './RiseIn';
 export { ScrollArea } from './ScrollArea';
 export { SearchField } from './SearchField';
 export { SegmentedControl } from './SegmentedControl';
+export { Selectable } from './Selectable';
 export { SelectField } from './SelectField';
 export { SelectionMark } from './SelectionMark';
 export { Sheet } from './Sheet';

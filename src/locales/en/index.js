@@ -22,6 +22,7 @@ export { default as poaQuestions } from './poaQuestions.json';
 export { default as profile } from './profile.json';
 export { default as records } from './records.json';
 export { default as settings } from './settings.json';
+export { default as signing } from './signing.json';
 export { default as validation } from './validation.json';
 export { default as willQuestions } from './willQuestions.json';
 export { default as wizard } from './wizard.json';

@@ -1,6 +1,70 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { DocumentHero } from '../../components/DocumentHero';
 import { StackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
+import { SelfHelpFootnote } from '../../components/SelfHelpFootnote';
+import { Button, Notice } from '../../components/ui';
+import { PAID_DOCUMENT_TYPES } from '../../constants/records';
+import { STATE_NAMES } from '../../constants/regions';
+import { REVIEW_STEP_ID } from '../../documents/questions';
+import { selectEntitlementStatus } from '../../redux/billingSlice';
+import { selectDocument } from '../../redux/documentSelectors';
+import { selectProfile } from '../../redux/recordSelectors';
+import { OfferCard } from './OfferCard';
+import { PurchaseFooter } from './PurchaseFooter';
 
-export function PaywallScreen({ route }) {
-  return <Screen header={<StackHeader title={route.name} />} />;
+function getHeroName(isUnlocked, region) {
+  if (isUnlocked) return 'unlocked';
+  return region in STATE_NAMES ? 'locked' : 'estatePlanOnly';
+}
+
+/** With a `type`, it continues to that document's wizard, at `stepId`, once it is unlocked. */
+export function PaywallScreen({ navigation, route }) {
+  const { t } = useTranslation('paywall');
+  const { type, stepId } = route.params ?? {};
+  const isFocused = useIsFocused();
+  const { region } = useSelector(selectProfile);
+  const entitlementStatus = useSelector(selectEntitlementStatus);
+  const hasAnswers = useSelector((state) => Boolean(selectDocument(state, type)));
+  const isUnlocked = entitlementStatus === 'active';
+  const heroName = getHeroName(isUnlocked, region);
+  const offeredTypes = type ? [...new Set([type, ...PAID_DOCUMENT_TYPES])] : PAID_DOCUMENT_TYPES;
+
+  // popTo replaces this screen when no wizard is below it.
+  useEffect(() => {
+    if (isUnlocked && isFocused && type) navigation.popTo('Wizard', { type, stepId });
+  }, [isUnlocked, isFocused, navigation, type, stepId]);
+
+  const footer = isUnlocked ? (
+    <Button label={t('common:done')} onPress={() => navigation.goBack()} />
+  ) : (
+    <PurchaseFooter />
+  );
+
+  return (
+    <Screen header={<StackHeader isDismissible title={t('title')} />} footer={footer}>
+      {entitlementStatus === 'expired' && (
+        <Notice icon="time" title={t('expired.title')} message={t('expired.message')} />
+      )}
+      <DocumentHero title={t(`hero.${heroName}.title`)} message={t(`hero.${heroName}.message`)}>
+        {hasAnswers && (
+          <Button
+            variant="hero"
+            isCompact
+            label={t('readAnswers')}
+            trailingIcon="arrow-forward"
+            onPress={() => navigation.popTo('Wizard', { type, stepId: REVIEW_STEP_ID })}
+          />
+        )}
+      </DocumentHero>
+      {offeredTypes.map((offeredType) => (
+        <OfferCard key={offeredType} type={offeredType} region={region} />
+      ))}
+      <SelfHelpFootnote />
+    </Screen>
+  );
 }

@@ -1,0 +1,254 @@
+import { act, screen } from '@testing-library/react-native';
+
+import familyPlan from '../../../dev/plans/family-colorado.json';
+import { buildPlan, buildProfile } from '../../../test/builders';
+import { markGenerated, markSigned } from '../../../test/generatedPlans';
+import { deletePerson, updateAsset, updateDocument, updateProfile } from '../../../test/planEdits';
+import {
+  fillField,
+  navigateTo,
+  openTab,
+  pressButton,
+  renderApp,
+  selectDate,
+} from '../../../test/renderApp';
+import { navigationRef } from '../../navigation/navigationRef';
+
+const readyPlan = markGenerated(familyPlan, 'will');
+const signedPlan = markSigned(readyPlan, 'will');
+const renameCar = (plan) => updateAsset(plan, 'car', { name: 'Blue wagon' });
+
+const getButton = (name) => screen.getByRole('button', { name });
+const getViewer = () => screen.getByLabelText('Pages of Last Will and Testament');
+
+async function openDocuments(plan) {
+  const context = await renderApp({ plan });
+  await openTab('Documents');
+  return context;
+}
+
+async function openWill(plan) {
+  const context = await openDocuments(plan);
+  await pressButton(/^Last Will and Testament/);
+  return context;
+}
+
+describe('Documents', () => {
+  it('shows a free will and three locked types on a new account', async () => {
+    await openDocuments(buildPlan());
+
+    expect(getButton(/^Last Will and Testament, Not started, Free/)).toBeOnTheScreen();
+    expect(screen.getAllByText('Locked for purchase')).toHaveLength(3);
+  });
+
+  it('shows the step at which a draft resumes', async () => {
+    await openDocuments(updateDocument(familyPlan, 'will', { currentStepId: 'family' }));
+
+    expect(getButton(/^Last Will and Testament, Draft, Free, Step 1 of/)).toBeOnTheScreen();
+  });
+
+  it('shows a ready will as Outdated after an asset that it names is renamed', async () => {
+    await openDocuments(readyPlan);
+    expect(getButton(/^Last Will and Testament, Ready.*Generated Jan 6, 2027/)).toBeOnTheScreen();
+
+    await navigateTo('AssetEdit', { assetId: 'car' });
+    await fillField('Name', 'Blue wagon');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Outdated')).toBeOnTheScreen();
+    expect(screen.getByText('“Subaru Outback” is now “Blue wagon”.')).toBeOnTheScreen();
+  });
+
+  it('regenerates an outdated will and opens Preview', async () => {
+    const { services } = await openDocuments(renameCar(readyPlan));
+
+    await pressButton(/Regenerate/);
+
+    expect(services.print.printedHtml.join('')).toContain('Blue wagon');
+    expect(screen.getByText('Ready')).toBeOnTheScreen();
+    expect(getViewer()).toBeOnTheScreen();
+  });
+
+  it('opens Review when a check blocks regeneration', async () => {
+    await openDocuments(deletePerson(readyPlan, 'carmen'));
+
+    await pressButton(/Regenerate/);
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'Wizard',
+      params: { type: 'will', stepId: 'review' },
+    });
+  });
+
+  it('says why a will is unavailable in region OTHER', async () => {
+    await openWill(buildPlan({ profile: buildProfile({ region: 'OTHER' }) }));
+
+    expect(screen.getByRole('heading', { name: 'Not available where you live' })).toBeOnTheScreen();
+  });
+
+  it('marks a power whose state prescribes its wording', async () => {
+    await openDocuments(updateProfile(familyPlan, { region: 'TX' }));
+
+    expect(getButton(/^Health Care Power of Attorney.*Official form guide/)).toBeOnTheScreen();
+  });
+});
+
+describe('Preview', () => {
+  const expectedFile = {
+    fileName: 'Last Will and Testament - Elena Sofía Moreno - 2027-01-06.pdf',
+    mimeType: 'application/pdf',
+    bytes: expect.any(Uint8Array),
+  };
+
+  it('shows the current page', async () => {
+    await openWill(readyPlan);
+
+    act(() => getViewer().props.onLoad(7));
+    act(() => getViewer().props.onPageChange(2));
+
+    expect(screen.getByText('Page 2 of 7')).toBeOnTheScreen();
+  });
+
+  it('zooms with a button', async () => {
+    await openWill(readyPlan);
+
+    await pressButton('Zoom in');
+
+    expect(getViewer()).toHaveProp('scale', 2);
+  });
+
+  it('downloads the PDF under a readable name', async () => {
+    const { services } = await openWill(readyPlan);
+
+    await pressButton('Download');
+
+    expect(services.files.saveFile).toHaveBeenCalledWith(expectedFile);
+    expect(screen.getByText('Saved to your files')).toBeOnTheScreen();
+  });
+
+  it('announces nothing when the download is cancelled', async () => {
+    const { services } = await openWill(readyPlan);
+    services.files.saveFile.mockResolvedValue('cancelled');
+
+    await pressButton('Download');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('shares the PDF', async () => {
+    const { services } = await openWill(readyPlan);
+
+    await pressButton('Share');
+
+    expect(services.files.shareFile).toHaveBeenCalledWith(expectedFile);
+  });
+
+  it('says what to do when printing fails', async () => {
+    const { services } = await openWill(readyPlan);
+    services.print.printPdf.mockRejectedValue(new Error('No print service'));
+
+    await pressButton('Print');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'We couldn’t print it. Try again, or download it instead.',
+    );
+  });
+
+  it('shows the pages again on Retry after the viewer fails', async () => {
+    await openWill(readyPlan);
+    act(() => getViewer().props.onError(new Error('Load pdf failed')));
+    expect(getButton('Download')).toBeDisabled();
+
+    await pressButton('Retry');
+
+    expect(getViewer()).toBeOnTheScreen();
+  });
+
+  it('shows a failure for a missing PDF of an unknown template version', async () => {
+    await openWill(updateDocument(readyPlan, 'will', { templateVersion: '99' }));
+
+    expect(screen.getByText('This PDF didn’t open')).toBeOnTheScreen();
+  });
+
+  it('lists every change of an outdated document', async () => {
+    const renamedPlan = updateAsset(renameCar(readyPlan), 'savings', { name: 'Rainy day fund' });
+    await openWill(updateProfile(renamedPlan, { legalName: 'Elena Ruiz' }));
+
+    await pressButton(/3 changes/);
+
+    expect(screen.getAllByText(/is now/).map(({ children }) => children[0])).toEqual([
+      '“Elena Sofía Moreno” is now “Elena Ruiz”.',
+      '“Subaru Outback” is now “Blue wagon”.',
+      '“Savings” is now “Rainy day fund”.',
+    ]);
+  });
+});
+
+describe('Signing', () => {
+  async function openChecklist() {
+    const context = await openWill(readyPlan);
+    await pressButton(/In Colorado: sign with two witnesses/);
+    return context;
+  }
+
+  it('names the people who must not witness', async () => {
+    await openChecklist();
+
+    expect(screen.getByText('David Moreno')).toBeOnTheScreen();
+  });
+
+  it('records a signed copy with its date and location', async () => {
+    const { listServerRecords } = await openChecklist();
+
+    await pressButton('I’ve signed it');
+    await selectDate('Date you signed', '2027-01-08');
+    await fillField('Where is the original kept?', ' Desk drawer ');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Signed and up to date')).toBeOnTheScreen();
+    expect(listServerRecords('signed_copy')).toMatchObject([
+      { signedOn: '2027-01-08', originalLocation: 'Desk drawer', pdfFileKey: 'will-pdf-0' },
+    ]);
+  });
+
+  it('removes a signed copy after confirmation', async () => {
+    const { listServerRecords } = await openWill(signedPlan);
+    await pressButton(/Signed Jan 7, 2027/);
+
+    await pressButton(/^Edit details/);
+    await pressButton('Remove signed copy');
+    await pressButton('Remove');
+
+    expect(listServerRecords('signed_copy')).toEqual([]);
+  });
+
+  it('says after regeneration that the signed paper governs', async () => {
+    await openDocuments(renameCar(signedPlan));
+
+    await pressButton(/Regenerate/);
+
+    expect(
+      screen.getByText('Until then, the paper you signed on Jan 7, 2027 stays in force.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('opens the signed PDF after regeneration', async () => {
+    const { account } = await openDocuments(markGenerated(renameCar(signedPlan), 'will'));
+    account.files.set('will-pdf-0', Uint8Array.of(1));
+
+    await pressButton(/stays in force/);
+    await pressButton('Open copy signed Jan 7, 2027');
+
+    expect(getViewer().props.uri).toMatch(/\/will-pdf-0\.pdf$/);
+  });
+
+  it('offers no signing for the estate plan', async () => {
+    await openDocuments(markGenerated(familyPlan, 'estate_plan'));
+
+    await pressButton(/^Estate Plan/);
+    await pressButton(/Keep it with your will/);
+
+    expect(screen.getByText('What to do with your estate plan')).toBeOnTheScreen();
+    expect(screen.queryByText('I’ve signed it')).toBeNull();
+  });
+});

@@ -1,4 +1,7 @@
-import { test as journeyTest, waitForAnimations } from '../support/test';
+import { expect, test as journeyTest, waitForAnimations } from '../support/test';
+
+const THEME_CHANGE_MS = 200;
+const CAPTURE_TIMEOUT_MS = 5000;
 
 const PHONES = [
   { viewport: { width: 320, height: 640 }, insets: { top: 20, bottom: 0 } },
@@ -17,14 +20,10 @@ export const test = journeyTest.extend({
         await waitForAnimations(page);
         for (const colorScheme of ['dark', 'light']) {
           await page.emulateMedia({ colorScheme });
-          // React applies the new theme in the frame after the media query changes.
-          await page.evaluate(
-            () =>
-              new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))),
-          );
-          await page.screenshot({
-            path: `output/screenshots/${name}-${viewport.width}-${colorScheme}.png`,
-          });
+          await page.waitForTimeout(THEME_CHANGE_MS);
+          const path = `output/screenshots/${name}-${viewport.width}-${colorScheme}.png`;
+          // Chromium sometimes never answers a capture that follows a resize; a second one succeeds.
+          await expect(() => page.screenshot({ path, timeout: CAPTURE_TIMEOUT_MS })).toPass();
         }
       }
     });

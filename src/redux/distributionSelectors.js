@@ -16,6 +16,7 @@ export const selectAssetsById = createSelector([selectAssets], indexById);
 /**
  * Returns calculateDistribution's result if the beneficiary `predeceasedId`, when given, dies
  * first. Each recipient gains its `person` and `colorIndex`, and the result gains its `charts`.
+ * Recipients are in the charts' order, the largest share first.
  */
 export const selectDistribution = createSelector(
   [
@@ -37,6 +38,13 @@ export const selectDistribution = createSelector(
       colorIndex: colorIndexes.get(recipient.personId),
     }));
     const charts = buildDistributionCharts({ totals: distribution.totals, recipients });
-    return { ...distribution, recipients, charts };
+    const chartedRecipients = charts.flatMap(({ segments }) =>
+      segments.map(({ recipient }) => recipient),
+    );
+    return {
+      ...distribution,
+      recipients: [...new Set([...chartedRecipients, ...recipients])],
+      charts,
+    };
   },
 );

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { DOCUMENT_TYPES } from '../constants/records';
+import { REVIEW_STEP_ID } from '../documents/questions';
 import { isAllocationComplete } from '../lib/allocations';
 import { getNextStep } from '../lib/nextStep';
 import { selectMonitor } from './accountSlice';
@@ -60,7 +61,7 @@ export const selectNextStep = createSelector(
 // A question that the planner has not reached yet is no fault, so an unfinished draft is skipped.
 const selectFindingsByType = createSelectorByType((state, type) => {
   const document = selectDocument(state, type);
-  const isAnswered = document?.status === 'ready' || document?.currentStepId === 'review';
+  const isAnswered = document?.status === 'ready' || document?.currentStepId === REVIEW_STEP_ID;
   return isAnswered ? selectFindings(state, type) : null;
 });
 

@@ -35,6 +35,7 @@ export function ScenarioField({ value, onChange }) {
         }
         options={[{ value: '', label: t('scenario.nobody') }, ...personOptions]}
         value={value}
+        isSingleRow
         onChange={onChange}
       />
     </Card>

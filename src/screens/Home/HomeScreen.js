@@ -10,7 +10,7 @@ import { selectIsDocumentAvailable } from '../../redux/documentSelectors';
 import { selectPlan, selectProfile } from '../../redux/recordSelectors';
 import { DistributionCard } from './DistributionCard';
 import { NextStepCard } from './NextStepCard';
-import { PlanNotices } from './PlanNotices';
+import { PlanAdvice, PlanNotices } from './PlanNotices';
 import { ProgressCards } from './ProgressCards';
 import { StartCard } from './StartCard';
 import { SyncNotices } from './SyncNotices';
@@ -51,6 +51,7 @@ export function HomeScreen({ navigation }) {
           <PlanNotices />
           <ProgressCards />
           <DistributionCard />
+          <PlanAdvice />
         </>
       )}
     </Screen>

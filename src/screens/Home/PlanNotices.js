@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { FindingNotice } from '../../components/FindingNotice';
 import { OutdatedNotice } from '../../components/OutdatedNotice';
-import { Button, Notice } from '../../components/ui';
+import { Notice, Text } from '../../components/ui';
 import { DOCUMENT_TYPES } from '../../constants/records';
+import { SPACING } from '../../constants/theme';
 import { formatPercent, FULL_SHARE, sumShares } from '../../lib/allocations';
 import { formatHundredths } from '../../lib/hundredths';
 import {
@@ -14,9 +15,7 @@ import {
   selectNextStep,
   selectPlanFindings,
 } from '../../redux/progressSelectors';
-
-const INITIAL_WARNING_COUNT = 2;
-const WARNING_PAGE_SIZE = 20;
+import { NoticeList } from './NoticeList';
 
 function AllocationNotice({ asset: { id, name, transferMethod, allocations } }) {
   const { t } = useTranslation('home');
@@ -49,18 +48,11 @@ function renderFindings(findings, isBlocking) {
     .map((props, index) => <FindingNotice key={index} {...props} />);
 }
 
-/** Outdated documents and blocking findings, then the first warnings with a button for more. */
+/** What needs the planner's action: outdated documents, blocking findings and unassigned shares. */
 export function PlanNotices() {
-  const { t } = useTranslation('home');
   const nextStep = useSelector(selectNextStep);
   const findings = useSelector(selectPlanFindings);
   const incompleteAssets = useSelector(selectIncompleteAssets);
-  const [visibleCount, setVisibleCount] = useState(INITIAL_WARNING_COUNT);
-
-  const warnings = [
-    ...incompleteAssets.map((asset) => <AllocationNotice key={asset.id} asset={asset} />),
-    ...renderFindings(findings, false),
-  ];
 
   return (
     <>
@@ -68,16 +60,31 @@ export function PlanNotices() {
         <OutdatedNotice key={type} type={type} hasDocumentName />
       ))}
       {renderFindings(findings, true)}
-      {warnings.slice(0, visibleCount)}
-      {warnings.length > visibleCount && (
-        <Button
-          variant="link"
-          isCompact
-          trailingIcon="chevron-down"
-          label={t('moreWarnings', { count: warnings.length - visibleCount })}
-          onPress={() => setVisibleCount(visibleCount + WARNING_PAGE_SIZE)}
-        />
-      )}
+      <NoticeList>
+        {incompleteAssets.map((asset) => (
+          <AllocationNotice key={asset.id} asset={asset} />
+        ))}
+      </NoticeList>
     </>
   );
 }
+
+/** Advisory findings. A sound plan can keep them for good, so they go below the progress. */
+export function PlanAdvice() {
+  const { t } = useTranslation('home');
+  const notices = renderFindings(useSelector(selectPlanFindings), false);
+  if (notices.length === 0) return null;
+
+  return (
+    <>
+      <Text role="heading" variant="heading" style={styles.heading}>
+        {t('advice')}
+      </Text>
+      <NoticeList>{notices}</NoticeList>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: SPACING.sm },
+});

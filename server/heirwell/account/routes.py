@@ -5,7 +5,7 @@ from heirwell.api import ApiBlueprint
 from heirwell.auth.models import User
 from heirwell.auth.schemas import CodeVerificationSchema, UserSchema
 from heirwell.auth.sessions import get_current_user_id, require_session
-from heirwell.auth.users import lock_user
+from heirwell.auth.users import load_locked_user
 from heirwell.database import db
 from heirwell.schemas import CamelCaseSchema
 
@@ -21,7 +21,7 @@ class AccountSchema(CamelCaseSchema):
 @blueprint.response(200, AccountSchema)
 def get_account() -> dict[str, User]:
     """Return the signed-in user."""
-    return {"user": lock_user(get_current_user_id())}
+    return {"user": load_locked_user(get_current_user_id())}
 
 
 @blueprint.put("/account/email")

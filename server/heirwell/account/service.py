@@ -2,7 +2,7 @@ from uuid import UUID
 
 from heirwell.auth.codes import consume_code, delete_codes
 from heirwell.auth.models import User
-from heirwell.auth.users import delete_user, find_user_by_email, lock_user
+from heirwell.auth.users import delete_user, find_user_by_email, load_locked_user
 from heirwell.errors import ApiError, ErrorCode
 from heirwell.live_updates.signals import announce_account_change
 from heirwell.services import get_services
@@ -15,7 +15,7 @@ def change_email(user_id: UUID, email: str, code: str) -> User:
     if holder is not None and holder.id != user_id:
         raise ApiError(ErrorCode.EMAIL_TAKEN)
 
-    user = lock_user(user_id)
+    user = load_locked_user(user_id)
     user.email = email
     user.suggested_email = None
     announce_account_change(user_id)
@@ -23,7 +23,7 @@ def change_email(user_id: UUID, email: str, code: str) -> User:
 
 
 def delete_account(user_id: UUID) -> None:
-    user = lock_user(user_id)
+    user = load_locked_user(user_id)
     if user.email:
         delete_codes(user.email)
     delete_user(user)

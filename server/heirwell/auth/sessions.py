@@ -1,12 +1,13 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import timedelta
-from functools import wraps
+from functools import cache, wraps
 from typing import ParamSpec, TypeVar
 from uuid import UUID
 
 import jwt
 from flask import g, request
+from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, select, update
 
 from heirwell.auth.models import User, UserSession
@@ -40,7 +41,7 @@ def create_session_token(user: User) -> str:
     db.session.flush()
     # The token has no `exp`, because the session's row holds an expiry that moves with each use.
     payload = {"sub": str(user.id), "jti": str(session.id)}
-    return jwt.encode(payload, _load_signing_key(), TOKEN_ALGORITHM)
+    return jwt.encode(payload, _load_signing_key(get_settings().secret_key), TOKEN_ALGORITHM)
 
 
 def authenticate_token(token: object) -> SessionClaims:
@@ -68,17 +69,17 @@ def _renew_session(session_id: UUID) -> bool:
 def _decode_token(token: object) -> SessionClaims:
     if not isinstance(token, str):
         raise ApiError(ErrorCode.UNAUTHORIZED)
+    key = _load_signing_key(get_settings().secret_key)
     try:
-        payload = jwt.decode(
-            token, _load_signing_key(), [TOKEN_ALGORITHM], {"require": ["sub", "jti"]}
-        )
+        payload = jwt.decode(token, key, [TOKEN_ALGORITHM], {"require": ["sub", "jti"]})
         return SessionClaims(session_id=UUID(payload["jti"]), user_id=UUID(payload["sub"]))
     except (jwt.InvalidTokenError, ValueError) as error:
         raise ApiError(ErrorCode.UNAUTHORIZED) from error
 
 
-def _load_signing_key() -> jwt.Key:
-    return jwt.Key.load(get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
+@cache
+def _load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
 def require_session(view: Callable[Params, Result]) -> Callable[Params, Result]:

@@ -9,20 +9,23 @@ from heirwell.encryption import compute_keyed_hash
 from heirwell.errors import ApiError, ErrorCode
 
 # FOR NO KEY UPDATE, which does not block inserts of rows that refer to the user.
-LOCK_USER = select(User).where(User.id == bindparam("user_id")).with_for_update(key_share=True)
+LOCK_USER = select(1).where(User.id == bindparam("user_id")).with_for_update(key_share=True)
 
 
-def find_and_lock_user(user_id: UUID) -> User | None:
-    """Return the user, and serialize work on their data until the transaction ends."""
-    return db.session.scalar(LOCK_USER, {"user_id": user_id})
+def lock_user_if_present(user_id: UUID) -> bool:
+    """Serialize work on the user's data until the transaction ends. Return whether they exist."""
+    return db.session.connection().scalar(LOCK_USER, {"user_id": user_id}) is not None
 
 
-def lock_user(user_id: UUID) -> User:
+def lock_user(user_id: UUID) -> None:
     """Lock the user of a request, or raise a 410 if a concurrent request has deleted them."""
-    user = find_and_lock_user(user_id)
-    if user is None:
+    if not lock_user_if_present(user_id):
         raise ApiError(ErrorCode.ACCOUNT_DELETED)
-    return user
+
+
+def load_locked_user(user_id: UUID) -> User:
+    lock_user(user_id)
+    return db.session.get_one(User, user_id)
 
 
 def find_user_by_email(email: str) -> User | None:

@@ -5,7 +5,7 @@ from sqlalchemy import ColumnElement, delete, exists, or_, select, update
 
 from heirwell.auth.codes import delete_expired_codes
 from heirwell.auth.sessions import delete_expired_sessions
-from heirwell.auth.users import find_and_lock_user
+from heirwell.auth.users import lock_user_if_present
 from heirwell.clock import get_current_time
 from heirwell.database import acquire_advisory_lock, db
 from heirwell.files.models import StoredFile
@@ -51,7 +51,7 @@ def _mark_unreferenced_files() -> None:
 
 def _delete_expired_files(user_id: UUID) -> int:
     # Under the lock, no save or upload can use a key between the check and the removal.
-    find_and_lock_user(user_id)
+    lock_user_if_present(user_id)
     statement = delete(StoredFile).where(StoredFile.user_id == user_id, _build_expiry_condition())
     keys = db.session.scalars(statement.returning(StoredFile.key)).all()
     for key in keys:

@@ -5,7 +5,7 @@ from typing import Any
 
 from sqlalchemy import Table, select, tuple_, update
 
-from heirwell.auth.users import find_and_lock_user
+from heirwell.auth.users import lock_user_if_present
 from heirwell.database import Base, db
 from heirwell.encryption import Encrypted, get_cipher
 from heirwell.files.models import StoredFile
@@ -22,7 +22,7 @@ def reencrypt_files() -> int:
     storage = get_services().file_storage
     file_count = 0
     for user_id, key in _stream_primary_keys(Base.metadata.tables[StoredFile.__tablename__]):
-        find_and_lock_user(user_id)
+        lock_user_if_present(user_id)
         if ciphertext := storage.read_file(user_id, key):
             storage.write_file(user_id, key, get_cipher().rotate(ciphertext))
             file_count += 1

@@ -1,6 +1,5 @@
 """The sync rules: which write wins, and what a pull returns."""
 
-from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -10,9 +9,15 @@ from heirwell.errors import ApiError, ErrorCode, InvalidFieldError
 from heirwell.live_updates.signals import announce_record_change
 from heirwell.records.changes import Change, ChangePage, RecordData, RecordKey
 from heirwell.records.enums import RecordType
-from heirwell.records.models import RecordRow, RecordVersion
+from heirwell.records.models import RecordRow
 from heirwell.records.rows import count_rows, delete_row, load_rows, write_row
-from heirwell.records.versions import find_version, find_versions, list_versions, write_version
+from heirwell.records.versions import (
+    Version,
+    VersionIndex,
+    find_versions,
+    list_versions,
+    write_version,
+)
 
 PAGE_SIZE = 200
 MAX_RECORD_COUNTS = {
@@ -28,14 +33,16 @@ def save_record(key: RecordKey, updated_at: datetime, data: RecordData) -> Chang
     """Store `data` unless a delete or a save at least as recent is stored. Return the winner."""
     lock_user(key.user_id)
     updated_at = _clamp_to_present(updated_at)
-    stored_version = find_version(key)
+    beneficiary_ids = [allocation["beneficiary_id"] for allocation in data.get("allocations", [])]
+    versions = find_versions(key.user_id, [key.id, *beneficiary_ids])
+    stored_version = versions.get((key.type, key.id))
     if stored_version is None:
         _enforce_record_limit(key)
     elif stored_version.is_deleted or stored_version.updated_at >= updated_at:
         return _load_changes(key.user_id, [stored_version])[0]
 
     if key.type is RecordType.ASSET:
-        data = {**data, "allocations": _filter_live_allocations(key.user_id, data["allocations"])}
+        data = {**data, "allocations": _filter_live_allocations(data["allocations"], versions)}
     write_row(key, data)
     return _publish_change(key, updated_at, data)
 
@@ -45,7 +52,7 @@ def delete_record(key: RecordKey, updated_at: datetime) -> Change:
     if key.type in UNDELETABLE_TYPES:
         raise InvalidFieldError("type", f"A {key.type} record cannot be deleted.")
     lock_user(key.user_id)
-    stored_version = find_version(key)
+    stored_version = find_versions(key.user_id, [key.id]).get((key.type, key.id))
     if stored_version is not None and stored_version.is_deleted:
         return _build_change(stored_version, None)
 
@@ -74,15 +81,19 @@ def _enforce_record_limit(key: RecordKey) -> None:
         raise ApiError(ErrorCode.LIMIT_EXCEEDED, message)
 
 
-def _filter_live_allocations(user_id: UUID, allocations: list[RecordData]) -> list[RecordData]:
+def _filter_live_allocations(
+    allocations: list[RecordData], versions: VersionIndex
+) -> list[RecordData]:
     """Drop the allocations of deleted beneficiaries, and refuse those of unknown ones."""
-    beneficiary_ids = [allocation["beneficiary_id"] for allocation in allocations]
-    versions = find_versions(user_id, RecordType.BENEFICIARY, beneficiary_ids)
-    for index, beneficiary_id in enumerate(beneficiary_ids):
-        if beneficiary_id not in versions:
+    live_allocations = []
+    for index, allocation in enumerate(allocations):
+        beneficiary = versions.get((RecordType.BENEFICIARY, allocation["beneficiary_id"]))
+        if beneficiary is None:
             field_path = f"data.allocations.{index}.beneficiaryId"
             raise InvalidFieldError(field_path, "The beneficiary does not exist.")
-    return [item for item in allocations if not versions[item["beneficiary_id"]].is_deleted]
+        if not beneficiary.is_deleted:
+            live_allocations.append(allocation)
+    return live_allocations
 
 
 def _publish_change(key: RecordKey, updated_at: datetime, data: RecordData | None) -> Change:
@@ -91,7 +102,7 @@ def _publish_change(key: RecordKey, updated_at: datetime, data: RecordData | Non
     return Change(key.type, key.id, revision, updated_at, data)
 
 
-def _load_changes(user_id: UUID, versions: Sequence[RecordVersion]) -> list[Change]:
+def _load_changes(user_id: UUID, versions: list[Version]) -> list[Change]:
     rows: dict[tuple[RecordType, str], RecordRow] = {}
     for record_type in RecordType:
         ids = [version.id for version in versions if version.type is record_type]
@@ -102,5 +113,5 @@ def _load_changes(user_id: UUID, versions: Sequence[RecordVersion]) -> list[Chan
     ]
 
 
-def _build_change(version: RecordVersion, row: RecordRow | None) -> Change:
+def _build_change(version: Version, row: RecordRow | None) -> Change:
     return Change(version.type, version.id, version.revision, version.updated_at, row)

@@ -1,11 +1,11 @@
 """Reads and writes the sync state of records. Callers hold the user's lock."""
 
-from collections.abc import Sequence
 from datetime import datetime
 from functools import cache
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.sql import Executable
 
@@ -14,30 +14,33 @@ from heirwell.records.changes import RecordKey
 from heirwell.records.enums import RecordType
 from heirwell.records.models import RecordVersion
 
-SELECT_VERSIONS = select(RecordVersion).where(
-    RecordVersion.user_id == bindparam("user_id"),
-    RecordVersion.type == bindparam("type"),
-    RecordVersion.id.in_(bindparam("ids")),
+
+class Version(NamedTuple):
+    type: RecordType
+    id: str
+    revision: int
+    updated_at: datetime
+    is_deleted: bool
+
+
+SELECT_VERSIONS = select(*(getattr(RecordVersion, name) for name in Version._fields)).where(
+    RecordVersion.user_id == bindparam("user_id")
 )
+SELECT_VERSIONS_BY_ID = SELECT_VERSIONS.where(RecordVersion.id == any_(bindparam("ids")))
+
+VersionIndex = dict[tuple[RecordType, str], Version]
 
 
-def find_versions(
-    user_id: UUID, record_type: RecordType, ids: list[str]
-) -> dict[str, RecordVersion]:
-    """Return the versions that exist for `ids`, by id."""
-    parameters = {"user_id": user_id, "type": record_type, "ids": ids}
-    return {version.id: version for version in db.session.scalars(SELECT_VERSIONS, parameters)}
+def find_versions(user_id: UUID, ids: list[str]) -> VersionIndex:
+    """Return the versions of any type that have one of `ids`, by type and id."""
+    rows = db.session.connection().execute(SELECT_VERSIONS_BY_ID, {"user_id": user_id, "ids": ids})
+    return {(version.type, version.id): version for version in map(Version._make, rows.all())}
 
 
-def find_version(key: RecordKey) -> RecordVersion | None:
-    return find_versions(key.user_id, key.type, [key.id]).get(key.id)
-
-
-def list_versions(user_id: UUID, since_revision: int, limit: int) -> Sequence[RecordVersion]:
-    query = select(RecordVersion).where(
-        RecordVersion.user_id == user_id, RecordVersion.revision > since_revision
-    )
-    return db.session.scalars(query.order_by(RecordVersion.revision).limit(limit)).all()
+def list_versions(user_id: UUID, since_revision: int, limit: int) -> list[Version]:
+    query = SELECT_VERSIONS.where(RecordVersion.revision > since_revision)
+    page_query = query.order_by(RecordVersion.revision).limit(limit)
+    return [Version._make(row) for row in db.session.execute(page_query, {"user_id": user_id})]
 
 
 def write_version(key: RecordKey, updated_at: datetime, *, is_deleted: bool) -> int:

@@ -11,14 +11,27 @@ def one_asset_limit(monkeypatch):
     monkeypatch.setitem(MAX_RECORD_COUNTS, "asset", 1)
 
 
-@pytest.mark.parametrize(
-    ("record_type", "data", "max_count"),
-    [("asset", build_asset(), 500), ("beneficiary", build_beneficiary(), 250)],
-)
-def test_record_over_the_limit_is_refused(device, record_type, data, max_count):
-    for index in range(max_count):
-        device.save_record(record_type, f"record-{index}", data)
+def copy_row(database, table_name, copy_count):
+    """Copy the table's only row under new ids, which is quicker than one request for each."""
+    database.exec_driver_sql(f"""
+        INSERT INTO {table_name}
+        SELECT (jsonb_populate_record(original, jsonb_build_object('id', new_id))).*
+        FROM {table_name} AS original, generate_series(1, {copy_count}) AS new_id
+    """)
 
+
+@pytest.mark.parametrize(
+    ("record_type", "table_name", "data", "max_count"),
+    [
+        ("asset", "assets", build_asset(), 500),
+        ("beneficiary", "beneficiaries", build_beneficiary(), 250),
+    ],
+)
+def test_record_count_is_limited(device, database, record_type, table_name, data, max_count):
+    device.save_record(record_type, "first", data)
+    copy_row(database, table_name, max_count - 2)
+
+    assert device.put_record(record_type, "last", data).status_code == 200
     assert get_error(device.put_record(record_type, "extra", data)) == (422, "limit_exceeded")
 
 

@@ -146,3 +146,9 @@ def test_allocation_of_an_unknown_beneficiary_is_refused(device, beneficiaries):
     assert response.json["fieldErrors"] == {
         "data.allocations.1.beneficiaryId": ["The beneficiary does not exist."]
     }
+
+
+def test_records_of_different_types_can_share_an_id(device):
+    device.delete_record("beneficiary", "same-id")
+
+    assert device.save_record("asset", "same-id", build_asset())["data"]["name"] == "House"

@@ -14,6 +14,11 @@ export function isChildOrStepchild({ relationship }) {
   return relationship === 'child' || relationship === 'stepchild';
 }
 
+/** A form can keep `isDeceased` from before the relationship became charity. */
+function hasDied({ isDeceased, relationship }) {
+  return Boolean(isDeceased) && relationship !== 'charity';
+}
+
 export function isBirthDateRequired(person) {
   return isChildOrStepchild(person) && !person.isDeceased;
 }
@@ -47,7 +52,7 @@ export const beneficiarySchema = personSchema
     requireField(
       'email',
       'contactRequired',
-      ({ email, phone, isDeceased }) => isDeceased || email !== null || phone !== null,
+      (person) => hasDied(person) || person.email !== null || person.phone !== null,
     ),
   );
 
@@ -70,20 +75,21 @@ export function getBeneficiaryFormValues(beneficiary = { relationship: 'other' }
   };
 }
 
-export function hasContactDetails({ email, phone }) {
+function hasContactDetails({ email, phone }) {
   return Boolean(email?.trim() || phone?.trim());
+}
+
+export function canBeNotified(person) {
+  return hasContactDetails(person) && !hasDied(person);
 }
 
 /** Returns a beneficiary record in which no field contradicts another. */
 export function normalizeBeneficiary(fields) {
-  const isCharity = fields.relationship === 'charity';
-  const isDeceased = Boolean(fields.isDeceased) && !isCharity;
-  const hasContact = hasContactDetails(fields);
   return {
     ...fields,
-    dob: isCharity ? null : fields.dob,
-    isDeceased,
-    notifiable: Boolean(fields.notifiable) && hasContact && !isDeceased,
-    formComplete: hasContact,
+    dob: fields.relationship === 'charity' ? null : fields.dob,
+    isDeceased: hasDied(fields),
+    notifiable: Boolean(fields.notifiable) && canBeNotified(fields),
+    formComplete: hasContactDetails(fields),
   };
 }

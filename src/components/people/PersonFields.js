@@ -7,6 +7,8 @@ import { FormField } from '../FormField';
 import { ChipGroup, SwitchRow, TextField } from '../ui';
 
 const TYPICAL_CHILD_AGE = 10;
+// The relationship and isDeceased decide whether these fields are required.
+const REVALIDATION_RULES = { deps: ['dob', 'email'] };
 
 export function FullNameField({ relationship, ...props }) {
   const { t } = useTranslation('people');
@@ -34,6 +36,7 @@ export function RelationshipField({ relationships = RELATIONSHIPS, ...props }) {
   return (
     <FormField
       name="relationship"
+      rules={REVALIDATION_RULES}
       component={ChipGroup}
       label={t('relationship')}
       options={options}
@@ -52,6 +55,7 @@ export function DeceasedField(props) {
   return (
     <FormField
       name="isDeceased"
+      rules={REVALIDATION_RULES}
       component={SwitchRow}
       label={t('isDeceased')}
       hint={t('isDeceasedHint')}

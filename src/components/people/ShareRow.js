@@ -7,11 +7,13 @@ import { layout } from '../../styles/layout';
 import { PersonAvatar } from '../PersonAvatar';
 import { FieldError, IconButton, Text, TextField } from '../ui';
 
-const PERCENT_FIELD_WIDTH = 108;
+const PERCENT_FIELD_WIDTH = 104;
+// On a narrower phone the avatar would leave no room for the name beside the field.
+const MIN_WINDOW_WIDTH_FOR_AVATAR = 350;
 
 export function ShareRow({ ref, person, percent, error, onChange, onRemove }) {
   const { t } = useTranslation('people');
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   const fieldStyle = {
     width: PERCENT_FIELD_WIDTH * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE),
   };
@@ -20,7 +22,7 @@ export function ShareRow({ ref, person, percent, error, onChange, onRemove }) {
     <View style={styles.container}>
       <View style={layout.wrap}>
         <View style={styles.person}>
-          <PersonAvatar beneficiary={person} isSmall />
+          {width >= MIN_WINDOW_WIDTH_FOR_AVATAR && <PersonAvatar beneficiary={person} isSmall />}
           <View style={layout.fill}>
             <Text variant="title">{person.fullName}</Text>
             <Text variant="secondary">{t(`common:relationship.${person.relationship}`)}</Text>
@@ -58,7 +60,7 @@ export function ShareRow({ ref, person, percent, error, onChange, onRemove }) {
 const styles = StyleSheet.create({
   container: { gap: SPACING.xs },
   // The controls wrap below the person once the person would be narrower than this basis.
-  person: { flexDirection: 'row', alignItems: 'center', gap: 10, flexGrow: 1, flexBasis: 150 },
+  person: { flexDirection: 'row', alignItems: 'center', gap: 10, flexGrow: 1, flexBasis: 108 },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -61,7 +61,7 @@ export function BeneficiaryEditScreen({ navigation, route }) {
             />
           )}
         </Card>
-        {!(isPerson && isDeceased) && <ContactCard control={control} />}
+        <ContactCard control={control} />
         {editor.record && <SharesAndRoles beneficiary={editor.record} />}
         <Card style={layout.stack}>
           <FormField

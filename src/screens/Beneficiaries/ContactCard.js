@@ -1,10 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FormField } from '../../components/FormField';
 import { Card, SwitchRow, Text, TextField } from '../../components/ui';
-import { hasContactDetails, isChildOrStepchild } from '../../lib/beneficiaryForm';
+import { SPACING } from '../../constants/theme';
+import { canBeNotified, isChildOrStepchild } from '../../lib/beneficiaryForm';
 import { layout } from '../../styles/layout';
 
 // The error for a missing contact is under the e-mail field, and a phone number also clears it.
@@ -13,7 +14,7 @@ const PHONE_RULES = { deps: 'email' };
 export function ContactCard({ control }) {
   const { t } = useTranslation('beneficiaries');
   const values = useWatch({ control });
-  const hasContact = hasContactDetails(values);
+  const isNotifiableAllowed = canBeNotified(values);
 
   return (
     <Card style={layout.stack}>
@@ -51,10 +52,20 @@ export function ContactCard({ control }) {
         name="notifiable"
         component={SwitchRow}
         label={t('contact.notifiable')}
-        hint={hasContact ? t('contact.notifiableHint') : t('contact.notifiableDisabledHint')}
-        value={values.notifiable && hasContact}
-        disabled={!hasContact}
+        hint={isNotifiableAllowed ? t('contact.notifiableHint') : undefined}
+        value={values.notifiable && isNotifiableAllowed}
+        disabled={!isNotifiableAllowed}
       />
+      {!isNotifiableAllowed && (
+        <Text variant="secondary" style={styles.disabledHint}>
+          {values.isDeceased ? t('contact.deceasedHint') : t('contact.missingContactHint')}
+        </Text>
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The reason is outside the switch, because a disabled control's text is dimmed.
+  disabledHint: { marginTop: -SPACING.xl },
+});

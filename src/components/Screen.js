@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SPACING } from '../constants/theme';
+import { SPACING } from '../constants/theme';
+import { getBottomPanelStyle } from '../styles/bottomPanel';
 import { layout } from '../styles/layout';
 import { createThemedStyles } from '../styles/theming';
 import { Backdrop } from './Backdrop';
@@ -61,12 +62,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingTop: 14,
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderColor: colors.cardBorder,
-    backgroundColor: colors.surface,
+    ...getBottomPanelStyle(colors),
     boxShadow: shadows.raised,
   },
 }));

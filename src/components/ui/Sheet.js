@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
+import { getBottomPanelStyle } from '../../styles/bottomPanel';
 import { layout } from '../../styles/layout';
 import { createThemedStyles } from '../../styles/theming';
 import { IconButton } from './IconButton';
@@ -64,12 +65,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderColor: colors.cardBorder,
-    backgroundColor: colors.surface,
+    ...getBottomPanelStyle(colors),
   },
   header: {
     gap: SPACING.sm,

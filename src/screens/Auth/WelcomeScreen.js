@@ -7,7 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Backdrop } from '../../components/Backdrop';
 import { LogoRings } from '../../components/LogoRings';
 import { RiseIn, Text } from '../../components/ui';
-import { RADIUS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
+import { getBottomPanelStyle } from '../../styles/bottomPanel';
 import { layout } from '../../styles/layout';
 import { createThemedStyles } from '../../styles/theming';
 import { SignInOptions } from './SignInOptions';
@@ -58,11 +59,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: SPACING.md,
     paddingHorizontal: SPACING.xl,
     paddingTop: SPACING.xl,
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderColor: colors.cardBorder,
-    backgroundColor: colors.surface,
+    ...getBottomPanelStyle(colors),
   },
 }));

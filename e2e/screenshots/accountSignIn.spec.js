@@ -24,7 +24,7 @@ test('Welcome', async ({ page, captureScreen }) => {
   await captureScreen('welcome-expired');
 });
 
-test('e-mail and code', async ({ page, captureScreen }) => {
+test('e-mail address', async ({ page, captureScreen }) => {
   await page.goto('/');
   await pressButton(page, 'Continue with e-mail');
   await captureScreen('sign-in-email');
@@ -33,7 +33,11 @@ test('e-mail and code', async ({ page, captureScreen }) => {
   await fillField(page, 'E-mail address', 'elena@example.com');
   await pressButton(page, 'Send code');
   await captureScreen('sign-in-email-failed');
+});
 
+test('code', async ({ page, captureScreen }) => {
+  await page.goto('/');
+  await pressButton(page, 'Continue with e-mail');
   const code = await requestCode(page, createEmailAddress('elena'));
   await fillField(page, 'Six-digit code', '402');
   await captureScreen('sign-in-code');

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -5,11 +6,12 @@ import { useDialog } from '../components/ui';
 import { flushPendingItems, signOut } from '../redux/accountThunks';
 import { useAsyncAction } from './useAsyncAction';
 
-/** Returns `[requestSignOut, isRunning]`. It sends pending items, then asks for confirmation. */
+/** Returns `[requestSignOut, isBusy]`. It sends pending items, then asks for confirmation. */
 export function useSignOut() {
   const { t } = useTranslation('auth');
   const dispatch = useDispatch();
   const showDialog = useDialog();
+  const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmSignOut() {
     return showDialog({
@@ -31,9 +33,13 @@ export function useSignOut() {
     });
   }
 
-  return useAsyncAction(async () => {
+  const [requestSignOut, isRunning] = useAsyncAction(async () => {
     const pendingCount = await dispatch(flushPendingItems());
+    setIsConfirming(true);
     const isConfirmed = await (pendingCount > 0 ? confirmDiscard(pendingCount) : confirmSignOut());
+    setIsConfirming(false);
     if (isConfirmed) await dispatch(signOut());
   });
+
+  return [requestSignOut, isRunning && !isConfirming];
 }

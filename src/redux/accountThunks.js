@@ -1,6 +1,5 @@
 import { buildExportFile } from '../lib/exportFile';
 import { selectEntitlements, selectMonitor } from './accountSlice';
-import { runWithoutLock } from './lockSlice';
 import { selectPlan } from './recordSelectors';
 import { callApi, endSession } from './sessionThunks';
 
@@ -37,7 +36,8 @@ export function deleteAccount() {
   };
 }
 
-function exportData(deliverFile) {
+/** Builds the export file and dispatches `deliverFile(file)`, a thunk of fileThunks.js. */
+export function exportData(deliverFile) {
   return (dispatch, getState, { services }) => {
     const state = getState();
     const file = buildExportFile({
@@ -46,11 +46,6 @@ function exportData(deliverFile) {
       entitlements: selectEntitlements(state),
       time: services.clock.getTime(),
     });
-    return dispatch(runWithoutLock(() => deliverFile(services.files, file)));
+    return dispatch(deliverFile(file));
   };
 }
-
-/** Resolves to saved or cancelled. */
-export const downloadExport = () => exportData((files, file) => files.saveFile(file));
-
-export const shareExport = () => exportData((files, file) => files.shareFile(file));

@@ -18,22 +18,24 @@ import { ResendButton } from './ResendButton';
 // After these errors, the same digits can never succeed.
 const PERMANENT_ERROR_CODES = ['code_invalid', 'code_expired', 'email_taken'];
 
-const isRetryable = (error) => !PERMANENT_ERROR_CODES.includes(error.code);
-
 /** A whole screen that takes the code mailed to `email` and awaits `onSubmit(code)`. */
 export function CodeForm({ headerTitle, email, onSubmit }) {
   const { t } = useTranslation('auth');
   const { haptics } = useServices();
   const [submitError, setSubmitError] = useState(null);
-  const { control, handleSubmit, reset } = useForm({
+  const { control, handleSubmit, reset, setError } = useForm({
     resolver: zodResolver(codeFormSchema),
     defaultValues: { code: '' },
   });
 
   function handleError(error) {
     haptics.playError();
-    setSubmitError(error);
-    if (!isRetryable(error)) reset();
+    if (PERMANENT_ERROR_CODES.includes(error.code)) {
+      reset();
+      setError('code', { message: `errors:${error.code}` }, { shouldFocus: true });
+    } else {
+      setSubmitError(error);
+    }
   }
 
   function handleCodeSent() {
@@ -50,7 +52,7 @@ export function CodeForm({ headerTitle, email, onSubmit }) {
     <>
       <ErrorNotice error={submitError} />
       <Button
-        label={submitError && isRetryable(submitError) ? t('common:retry') : t('common:continue')}
+        label={submitError ? t('common:retry') : t('common:continue')}
         isLoading={isSubmitting}
         onPress={submitCode}
       />

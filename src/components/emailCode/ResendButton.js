@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { requestEmailCode } from '../../redux/signInThunks';
-import { Button, showToast } from '../ui';
+import { Button, showToast, Text } from '../ui';
 
 // A new code voids the one that may still be on its way, and an address gets five an hour.
 const COOLDOWN_SECONDS = 30;
@@ -33,13 +34,18 @@ export function ResendButton({ email, onCodeSent }) {
     onCodeSent();
   });
 
+  if (isCooldownActive) {
+    return (
+      <Text color="secondaryText" style={styles.countdown}>
+        {t('code.resendIn', { count: remainingSeconds })}
+      </Text>
+    );
+  }
   return (
-    <Button
-      variant="link"
-      label={isCooldownActive ? t('code.resendIn', { count: remainingSeconds }) : t('code.resend')}
-      disabled={isCooldownActive}
-      isLoading={isSending}
-      onPress={resendCode}
-    />
+    <Button variant="link" label={t('code.resend')} isLoading={isSending} onPress={resendCode} />
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: 10, textAlign: 'center', fontVariant: ['tabular-nums'] },
+});

@@ -4,7 +4,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { createThemedStyles } from '../../styles/theming';
 
-/** False while the app is covered for privacy: a Modal is a separate window above any cover. */
+/**
+ * False while the app is covered for privacy: a Modal is a separate window above any cover. A hidden
+ * Modal unmounts its content, so a form's state belongs to the component that renders the sheet.
+ */
 export const ModalVisibilityContext = createContext(true);
 
 /** A modal over a scrim, open while mounted. Android back and a tap on the scrim call `onClose`. */

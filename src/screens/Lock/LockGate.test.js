@@ -110,6 +110,17 @@ describe('in the background', () => {
     expect(screen.getByLabelText('Full legal name')).toHaveDisplayValue('Elena Ruiz');
   });
 
+  it('keeps text typed in a sheet', async () => {
+    await navigateTo('AssetEdit', {});
+    await pressButton('Add a person or charity');
+    await fillField('Full name', 'Ana Ruiz');
+    authenticateUser.mockResolvedValue('authenticated');
+
+    await emitAppStates('background', 'active');
+
+    expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Ana Ruiz');
+  });
+
   it('does not lock for the share sheet', async () => {
     context.services.files.shareFile.mockReturnValue(new Promise(() => {}));
     await navigateTo('Export');

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { StackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { Button, Notice, showToast } from '../../components/ui';
+import { Button, showToast, Text } from '../../components/ui';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { layout } from '../../styles/layout';
 import { ProfileFields } from './ProfileFields';
 import { useProfileForm } from './useProfileForm';
 
@@ -28,7 +29,9 @@ export function ProfileEditScreen({ navigation }) {
       }
     >
       <ProfileFields control={control} />
-      <Notice tone="accent" icon="information-circle" message={t('edit.notice')} />
+      <Text variant="secondary" style={[layout.centerText, layout.gutter]}>
+        {t('edit.notice')}
+      </Text>
     </Screen>
   );
 }

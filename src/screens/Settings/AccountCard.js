@@ -29,11 +29,14 @@ export function AccountCard() {
           {legalName}
         </Text>
         {user && (
-          <Text variant="secondary" color="onHeroSecondary">
-            {t(`account.joinedWith.${user.authProvider}`, {
-              date: formatMediumDate(user.createdAt),
-            })}
-          </Text>
+          <>
+            <Text variant="secondary" color="onHeroSecondary">
+              {t(`account.provider.${user.authProvider}`)}
+            </Text>
+            <Text variant="secondary" color="onHeroSecondary">
+              {t('account.memberSince', { date: formatMediumDate(user.createdAt) })}
+            </Text>
+          </>
         )}
       </View>
     </HeroCard>

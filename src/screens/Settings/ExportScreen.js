@@ -7,16 +7,17 @@ import { Screen } from '../../components/Screen';
 import { ScreenIntro } from '../../components/ScreenIntro';
 import { Button, ListCard, ListItem, Notice, showToast } from '../../components/ui';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { downloadExport, shareExport } from '../../redux/accountThunks';
+import { exportData } from '../../redux/accountThunks';
+import { saveFile, shareFile } from '../../redux/fileThunks';
 import { selectPlan } from '../../redux/recordSelectors';
 import { layout } from '../../styles/layout';
 
 function ExportActions() {
   const { t } = useTranslation('settings');
   const dispatch = useDispatch();
-  const [shareFile, isSharing] = useAsyncAction(() => dispatch(shareExport()));
-  const [downloadFile, isDownloading] = useAsyncAction(async () => {
-    if ((await dispatch(downloadExport())) === 'saved') showToast(t('export.saved'));
+  const [shareExport, isSharing] = useAsyncAction(() => dispatch(exportData(shareFile)));
+  const [downloadExport, isDownloading] = useAsyncAction(async () => {
+    if ((await dispatch(exportData(saveFile))) === 'saved') showToast(t('export.saved'));
   });
 
   return (
@@ -27,7 +28,7 @@ function ExportActions() {
         label={t('export.share')}
         isLoading={isSharing}
         disabled={isDownloading}
-        onPress={shareFile}
+        onPress={shareExport}
         style={styles.action}
       />
       <Button
@@ -35,7 +36,7 @@ function ExportActions() {
         label={t('export.download')}
         isLoading={isDownloading}
         disabled={isSharing}
-        onPress={downloadFile}
+        onPress={downloadExport}
         style={styles.action}
       />
     </View>

@@ -15,6 +15,26 @@ if (googleClientId && !apiUrl?.startsWith('https://')) {
 }
 const appLinkHosts = googleClientId ? [new URL(apiUrl).hostname] : [];
 
+// expo-notifications adds these through its launcher badge library. The app sets no badge.
+const BADGE_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 module.exports = {
   name: 'Heirwell',
   slug: 'heirwell',
@@ -38,6 +58,7 @@ module.exports = {
     allowBackup: false,
     // DETECT_SCREEN_CAPTURE has to stay: expo-screen-capture uses it at launch on Android 14.
     blockedPermissions: [
+      ...BADGE_PERMISSIONS,
       'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
@@ -70,6 +91,14 @@ module.exports = {
       { faceIDPermission: 'Heirwell uses Face ID to unlock your plan.' },
     ],
     ['expo-secure-store', { configureAndroidBackup: false }],
+    [
+      'expo-notifications',
+      {
+        icon: resolveAsset('notification-icon.png'),
+        color: '#1B4A86',
+        defaultChannel: 'reminders',
+      },
+    ],
     'expo-font',
     '@react-native-community/datetimepicker',
     '@config-plugins/react-native-blob-util',

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { App } from '../App';
 import { createFakeServer } from '../dev/fakeApi';
@@ -103,4 +104,11 @@ export function writeRemoteRecord(context, type, { id, ...data }) {
 
 export function deleteRemoteRecord(context, type, id) {
   return sendFromSecondDevice(context, 'deleteRecord', { type, id });
+}
+
+export async function emitAppStates(...appStates) {
+  for (const appState of appStates) {
+    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState)));
+    await flushUpdates();
+  }
 }

@@ -1,7 +1,9 @@
 import { TextInput, View } from 'react-native';
 
+import { createEmitter } from '../dev/createEmitter';
 import { createFakeBilling } from '../dev/fakeBilling';
 import { createFakeOAuth } from '../dev/fakeOAuth';
+import { createFakePush } from '../dev/fakePush';
 import { createMemoryServices } from './memoryServices';
 
 function TestDatePicker({ onSelect }) {
@@ -14,10 +16,12 @@ function TestPdfViewer({ label, ...props }) {
 
 /** Returns every service that App takes, as stand-ins and Jest mocks. */
 export function createTestServices({ server, clock }) {
-  const networkListeners = new Set();
+  const linkEmitter = createEmitter();
+  const networkEmitter = createEmitter();
   const memoryServices = createMemoryServices({ createApi: server.createApi, clock });
   const chooseOutcome = jest.fn(async () => 'grant');
   const chooseSignInOutcome = jest.fn(async () => 'succeed');
+  const choosePushOutcome = jest.fn(async () => 'granted');
 
   return {
     ...memoryServices,
@@ -31,16 +35,14 @@ export function createTestServices({ server, clock }) {
       shareFile: jest.fn(async () => {}),
     },
     haptics: { playSuccess: jest.fn(), playError: jest.fn(), playSelection: jest.fn() },
-    network: {
-      onChange(listener) {
-        networkListeners.add(listener);
-        return () => networkListeners.delete(listener);
-      },
-      emitChange: () => networkListeners.forEach((listener) => listener()),
-    },
+    links: { onOpen: linkEmitter.subscribe, emitUrl: linkEmitter.emitEvent },
+    network: { onChange: networkEmitter.subscribe, emitChange: networkEmitter.emitEvent },
     oauth: { ...createFakeOAuth(chooseSignInOutcome), chooseOutcome: chooseSignInOutcome },
     PdfViewer: TestPdfViewer,
     print: { ...memoryServices.print, printPdf: jest.fn(async () => {}) },
+    push: Object.assign(createFakePush(memoryServices, choosePushOutcome), {
+      chooseOutcome: choosePushOutcome,
+    }),
     systemUi: { hideSplashScreen: jest.fn(), applyTheme: jest.fn(), exitOnBackPress: jest.fn() },
   };
 }

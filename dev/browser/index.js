@@ -6,9 +6,11 @@ import { registerApp } from '../../App';
 import { createApi } from '../../src/api/createApi';
 import { billing as productionBilling } from '../../src/services/billing';
 import { createId } from '../../src/services/createId';
+import { createLinks } from '../../src/services/links';
 import { network } from '../../src/services/network';
 import { createFakeBilling, SANDBOX_PROMPT } from '../fakeBilling';
 import { createFakeOAuth, SIGN_IN_PROMPT } from '../fakeOAuth';
+import { createPollingPush } from '../fakePush';
 import { DatePicker } from './DatePicker';
 import { PdfViewer } from './PdfViewer';
 import { biometrics } from './biometrics';
@@ -41,11 +43,13 @@ registerApp({
   DatePicker,
   files,
   haptics: { playSuccess: ignoreCall, playError: ignoreCall, playSelection: ignoreCall },
+  links: createLinks(),
   network,
   oauth: createFakeOAuth(() => chooseOutcome(SIGN_IN_PROMPT)),
   openPdfDirectory,
   PdfViewer,
   print,
+  push: createPollingPush({ apiUrl, asyncStorage: AsyncStorage, createId }, chooseOutcome),
   systemUi: {
     keepSplashScreen: ignoreCall,
     hideSplashScreen: ignoreCall,

@@ -1,10 +1,10 @@
 import { buildAsset, buildBeneficiary, buildPlan } from '../../test/builders';
 import { createAccount, createEmailAddress } from '../support/accounts';
 import { API_URL } from '../support/environment';
+import { advanceClock } from '../support/monitoring';
 import { expect, expectAccessible, fillField, pressButton, test } from '../support/test';
 
 const PHONE_WIDTHS = [320, 390];
-const DAY_SECONDS = 86_400;
 const DAYS_PER_STEP = [30, 1, 7];
 
 /** Captures the whole page, which is taller than the screen that `captureScreen` covers. */
@@ -37,13 +37,6 @@ async function captureEmail(page, recipient, name) {
   const { htmlUrl, linkUrl } = await findLatestEmail(page, recipient);
   await captureUrl(page, htmlUrl, `email-${name}`);
   return linkUrl;
-}
-
-async function advanceClock(page, ...dayCounts) {
-  for (const dayCount of dayCounts) {
-    const data = { advanceSeconds: dayCount * DAY_SECONDS };
-    await expect(await page.request.post(`${API_URL}/dev/clock`, { data })).toBeOK();
-  }
 }
 
 async function createMonitor() {

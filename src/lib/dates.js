@@ -28,6 +28,11 @@ export function formatMediumDate(isoText) {
   return format(parseISO(isoText), 'MMM d, yyyy');
 }
 
+/** Formats a calendar date or an ISO timestamp as "January 6". */
+export function formatMonthDay(isoText) {
+  return format(parseISO(isoText), 'MMMM d');
+}
+
 /** Formats a calendar date or an ISO timestamp as "Jan 6". */
 export function formatShortDate(isoText) {
   return format(parseISO(isoText), 'MMM d');

@@ -6,6 +6,7 @@ import { ErrorBoundary, FailureView } from '../components/ErrorBoundary';
 import { DialogProvider, ToastContainer } from '../components/ui';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
 import { useBillingRefresh } from '../hooks/useBillingRefresh';
+import { useReminders } from '../hooks/useReminders';
 import { useServices } from '../hooks/useServices';
 import { selectSessionStatus } from '../redux/sessionSlice';
 import { restoreSession } from '../redux/sessionThunks';
@@ -28,6 +29,7 @@ export function AppNavigation() {
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   useAppLifecycle();
   useBillingRefresh();
+  useReminders();
 
   useEffect(() => {
     if (sessionStatus !== 'restoring') systemUi.hideSplashScreen();

@@ -15,6 +15,7 @@ import { PreviewScreen } from '../screens/Documents/PreviewScreen';
 import { SignedCopyEditScreen } from '../screens/Documents/SignedCopyEditScreen';
 import { SigningScreen } from '../screens/Documents/SigningScreen';
 import { MonitoringScreen } from '../screens/Monitoring/MonitoringScreen';
+import { NoticePreviewsScreen } from '../screens/Monitoring/NoticePreviewsScreen';
 import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
 import { SampleScreen } from '../screens/Paywall/SampleScreen';
 import { OnboardingScreen } from '../screens/Profile/OnboardingScreen';
@@ -62,6 +63,7 @@ const SCREENS_BY_STAGE = {
       <Stack.Screen name="Paywall" component={PaywallScreen} />
       <Stack.Screen name="Sample" component={SampleScreen} />
       <Stack.Screen name="Monitoring" component={MonitoringScreen} />
+      <Stack.Screen name="NoticePreviews" component={NoticePreviewsScreen} />
       <Stack.Screen name="ProfileEdit" component={ProfileEditScreen} />
       <Stack.Screen name="AccountEmail" component={AccountEmailScreen} />
       <Stack.Screen name="AccountEmailCode" component={AccountEmailCodeScreen} />

@@ -6,10 +6,14 @@ import { DocumentsScreen } from '../screens/Documents/DocumentsScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { TabBar } from './TabBar';
+import { useMonitoringLinks } from './useMonitoringLinks';
 
 const Tab = createBottomTabNavigator();
 
 export function TabNavigator() {
+  // Subscribed here, because the Monitoring route exists exactly while the tabs do.
+  useMonitoringLinks();
+
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />

@@ -8,7 +8,14 @@ export const deviceSlice = createSlice({
   name: 'device',
   // themePreference: system, light or dark.
   // purchaserId: the user whose purchase the server has not recorded yet.
-  initialState: { currentDate: null, purchaserId: null, themePreference: 'system' },
+  // pushPermission: granted, denied, undetermined, or null until it is read.
+  initialState: {
+    currentDate: null,
+    deviceId: null,
+    purchaserId: null,
+    pushPermission: null,
+    themePreference: 'system',
+  },
   reducers: {
     deviceChanged: (state, { payload }) => {
       Object.assign(state, payload);
@@ -16,12 +23,15 @@ export const deviceSlice = createSlice({
   },
   selectors: {
     selectCurrentDate: (state) => state.currentDate,
+    selectDeviceId: (state) => state.deviceId,
+    selectPushPermission: (state) => state.pushPermission,
     selectThemePreference: (state) => state.themePreference,
   },
 });
 
 export const { deviceChanged } = deviceSlice.actions;
-export const { selectCurrentDate, selectThemePreference } = deviceSlice.selectors;
+export const { selectCurrentDate, selectDeviceId, selectPushPermission, selectThemePreference } =
+  deviceSlice.selectors;
 
 export function refreshCurrentDate() {
   return (dispatch, getState, { services }) => {

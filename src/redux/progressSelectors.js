@@ -3,9 +3,11 @@ import { createSelector } from '@reduxjs/toolkit';
 import { DOCUMENT_TYPES } from '../constants/records';
 import { REVIEW_STEP_ID } from '../documents/questions';
 import { isAllocationComplete } from '../lib/allocations';
+import { getDisplayState } from '../lib/monitor';
 import { getNextStep } from '../lib/nextStep';
 import { selectMonitor } from './accountSlice';
 import { selectArePurchasesAvailable } from './billingSlice';
+import { selectCurrentDate } from './deviceSlice';
 import {
   selectDocument,
   selectDocumentStatus,
@@ -47,12 +49,17 @@ export const selectIncompleteAssets = createSelector([selectAssets], (assets) =>
   assets.filter((asset) => !isAllocationComplete(asset.allocations)),
 );
 
+const selectDisplayedMonitor = createSelector(
+  [selectMonitor, selectCurrentDate],
+  (monitor, currentDate) => monitor && { ...monitor, state: getDisplayState(monitor, currentDate) },
+);
+
 export const selectNextStep = createSelector(
   [
     selectDocumentProgress,
     (state) => selectAssets(state).length,
     selectArePurchasesAvailable,
-    selectMonitor,
+    selectDisplayedMonitor,
   ],
   (documents, assetCount, arePurchasesAvailable, monitor) =>
     getNextStep({ documents, assetCount, arePurchasesAvailable, monitor }),

@@ -10,10 +10,12 @@ import { biometrics } from './biometrics';
 import { createId } from './createId';
 import { files } from './files';
 import { haptics } from './haptics';
+import { createLinks } from './links';
 import { network } from './network';
 import { createOAuth } from './oauth';
 import { openPdfDirectory } from './pdfDirectory';
 import { print } from './print';
+import { createPush } from './push';
 import { systemUi } from './systemUi';
 import { tokenStore } from './tokenStore';
 
@@ -30,11 +32,13 @@ export function createPhoneServices(apiUrl) {
     DatePicker,
     files,
     haptics,
+    links: createLinks(),
     network,
     oauth: createOAuth({ ...Constants.expoConfig.extra, apiUrl }),
     openPdfDirectory,
     PdfViewer,
     print,
+    push: createPush(),
     systemUi,
     tokenStore,
   };

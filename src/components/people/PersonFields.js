@@ -10,6 +10,9 @@ const TYPICAL_CHILD_AGE = 10;
 // The relationship and isDeceased decide whether these fields are required.
 const REVALIDATION_RULES = { deps: ['dob', 'email'] };
 
+// The error for a missing contact is under the e-mail field, and a phone number also clears it.
+const PHONE_RULES = { deps: 'email' };
+
 export function FullNameField({ relationship, ...props }) {
   const { t } = useTranslation('people');
   return (
@@ -22,6 +25,39 @@ export function FullNameField({ relationship, ...props }) {
       autoCorrect={false}
       // Autofill would offer the planner's own name.
       autoComplete="off"
+      {...props}
+    />
+  );
+}
+
+export function EmailField(props) {
+  const { t } = useTranslation('beneficiaries');
+  return (
+    <FormField
+      name="email"
+      component={TextField}
+      label={t('contact.email')}
+      inputMode="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoComplete="off"
+      returnKeyType="next"
+      {...props}
+    />
+  );
+}
+
+export function PhoneField(props) {
+  const { t } = useTranslation('beneficiaries');
+  return (
+    <FormField
+      name="phone"
+      rules={PHONE_RULES}
+      component={TextField}
+      label={t('contact.phone')}
+      inputMode="tel"
+      autoComplete="off"
+      returnKeyType="done"
       {...props}
     />
   );

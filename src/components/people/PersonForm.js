@@ -1,12 +1,6 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { isChildOrStepchild } from '../../lib/beneficiaryForm';
-import { getErrorMessage } from '../../locales/i18n';
-import { layout } from '../../styles/layout';
-import { Button, FieldError, Text } from '../ui';
 import {
   DeceasedField,
   FullNameField,
@@ -28,49 +22,13 @@ export function PersonForm({ form, isRelationshipPreset, relationships, canMarkD
         relationship={relationship}
         autoFocus
         returnKeyType="done"
-        onSubmitEditing={isNameOnlyField ? form.savePerson : undefined}
+        onSubmitEditing={isNameOnlyField ? form.submitForm : undefined}
       />
       {!isRelationshipPreset && (
         <RelationshipField control={control} relationships={relationships} />
       )}
       {isChild && <PersonBirthDateField control={control} relationship={relationship} />}
       {isChild && canMarkDeceased && <DeceasedField control={control} />}
-    </>
-  );
-}
-
-/** Save, or the discard question: a dialog cannot be presented over a sheet on iOS. */
-export function PersonFormFooter({ form }) {
-  const { t } = useTranslation();
-  useAnnouncement(form.isConfirmingDiscard ? t('discard.title') : null);
-
-  if (form.isConfirmingDiscard) {
-    return (
-      <>
-        <Text variant="title" style={layout.centerText}>
-          {t('discard.title')}
-        </Text>
-        <View style={layout.row}>
-          <Button
-            variant="outlined"
-            label={t('discard.cancel')}
-            onPress={form.cancelDiscard}
-            style={layout.fill}
-          />
-          <Button
-            variant="danger"
-            label={t('discard.confirm')}
-            onPress={form.confirmDiscard}
-            style={layout.fill}
-          />
-        </View>
-      </>
-    );
-  }
-  return (
-    <>
-      <FieldError error={form.saveError && getErrorMessage(form.saveError)} />
-      <Button label={t('save')} isLoading={form.isSaving} onPress={form.savePerson} />
     </>
   );
 }

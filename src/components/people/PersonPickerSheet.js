@@ -8,8 +8,9 @@ import { filterByQuery } from '../../lib/search';
 import { selectBeneficiaries } from '../../redux/recordSelectors';
 import { layout } from '../../styles/layout';
 import { PersonAvatar } from '../PersonAvatar';
+import { SheetFormFooter } from '../SheetFormFooter';
 import { Button, Icon, ListItem, Notice, SearchField, Sheet, Text } from '../ui';
-import { PersonForm, PersonFormFooter } from './PersonForm';
+import { PersonForm } from './PersonForm';
 import { usePersonForm } from './usePersonForm';
 
 /**
@@ -39,7 +40,7 @@ export function PersonPickerSheet({ title, excludedIds = [], onSelect, onClose }
       <Sheet
         title={t('addPerson')}
         onClose={form.requestClose}
-        footer={<PersonFormFooter form={form} />}
+        footer={<SheetFormFooter form={form} />}
       >
         <PersonForm form={form} />
       </Sheet>

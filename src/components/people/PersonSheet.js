@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { getShortName } from '../../lib/names';
+import { SheetFormFooter } from '../SheetFormFooter';
 import { Sheet } from '../ui';
-import { PersonForm, PersonFormFooter } from './PersonForm';
+import { PersonForm } from './PersonForm';
 import { usePersonForm } from './usePersonForm';
 
 /**
@@ -28,7 +29,7 @@ export function PersonSheet({
     <Sheet
       title={title ?? defaultTitle}
       onClose={form.requestClose}
-      footer={<PersonFormFooter form={form} />}
+      footer={<SheetFormFooter form={form} />}
     >
       <PersonForm
         form={form}

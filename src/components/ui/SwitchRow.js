@@ -20,8 +20,8 @@ function SwitchTrack({ isOn }) {
   );
 }
 
-/** A row that is one switch, so that its label is part of the touch target. */
-export function SwitchRow({ icon, label, hint, value, onChange, disabled }) {
+/** A switch whose `label` is spoken only. `children` replace the bare track. */
+export function Switch({ label, hint, value, onChange, disabled, style, children }) {
   const styles = useStyles();
   return (
     <Selectable
@@ -31,20 +31,31 @@ export function SwitchRow({ icon, label, hint, value, onChange, disabled }) {
       isSelected={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={styles.row}
+      style={[styles.target, style]}
     >
-      <RowContent
-        icon={icon}
-        title={label}
-        subtitle={hint}
-        trailing={<SwitchTrack isOn={value} />}
-      />
+      {children ?? <SwitchTrack isOn={value} />}
     </Selectable>
   );
 }
 
+/** A row that is one switch, so that its label is part of the touch target. */
+export function SwitchRow({ icon, ...props }) {
+  const styles = useStyles();
+  return (
+    <Switch style={styles.row} {...props}>
+      <RowContent
+        icon={icon}
+        title={props.label}
+        subtitle={props.hint}
+        trailing={<SwitchTrack isOn={props.value} />}
+      />
+    </Switch>
+  );
+}
+
 const useStyles = createThemedStyles(({ colors, gradients }) => ({
-  row: { justifyContent: 'center', paddingVertical: SPACING.md },
+  target: { justifyContent: 'center' },
+  row: { paddingVertical: SPACING.md },
   track: { width: 52, padding: 3, borderRadius: RADIUS.pill, backgroundColor: colors.outline },
   trackOn: { backgroundColor: gradients.primary[0] },
   thumb: { width: 26, height: 26, borderRadius: RADIUS.pill, backgroundColor: colors.onFilled },

@@ -27,7 +27,7 @@ export { Sheet } from './Sheet';
 export { Spinner } from './Spinner';
 export { StackedBar } from './StackedBar';
 export { StateCard } from './StateCard';
-export { SwitchRow } from './SwitchRow';
+export { Switch, SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { showErrorToast, showToast, ToastContainer } from './Toast';

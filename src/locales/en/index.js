@@ -12,6 +12,7 @@ export { default as estatePlanQuestions } from './estatePlanQuestions.json';
 export { default as findings } from './findings.json';
 export { default as home } from './home.json';
 export { default as lock } from './lock.json';
+export { default as monitoring } from './monitoring.json';
 export { default as outcomes } from './outcomes.json';
 export { default as paywall } from './paywall.json';
 export { default as people } from './people.json';

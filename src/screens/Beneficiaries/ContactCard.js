@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FormField } from '../../components/FormField';
-import { Card, SwitchRow, Text, TextField } from '../../components/ui';
+import { EmailField, PhoneField } from '../../components/people/PersonFields';
+import { Card, SwitchRow, Text } from '../../components/ui';
 import { SPACING } from '../../constants/theme';
 import { canBeNotified, isChildOrStepchild } from '../../lib/beneficiaryForm';
 import { layout } from '../../styles/layout';
-
-// The error for a missing contact is under the e-mail field, and a phone number also clears it.
-const PHONE_RULES = { deps: 'email' };
 
 export function ContactCard({ control }) {
   const { t } = useTranslation('beneficiaries');
@@ -26,27 +24,8 @@ export function ContactCard({ control }) {
           {isChildOrStepchild(values) ? t('contact.childHint') : t('contact.hint')}
         </Text>
       </View>
-      <FormField
-        control={control}
-        name="email"
-        component={TextField}
-        label={t('contact.email')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoComplete="off"
-        returnKeyType="next"
-      />
-      <FormField
-        control={control}
-        name="phone"
-        rules={PHONE_RULES}
-        component={TextField}
-        label={t('contact.phone')}
-        inputMode="tel"
-        autoComplete="off"
-        returnKeyType="done"
-      />
+      <EmailField control={control} />
+      <PhoneField control={control} />
       <FormField
         control={control}
         name="notifiable"

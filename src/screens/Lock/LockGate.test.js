@@ -1,10 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildPlan, buildProfile } from '../../../test/builders';
 import {
+  emitAppStates,
   fillField,
-  flushUpdates,
   launchApp,
   navigateTo,
   pressButton,
@@ -21,13 +21,6 @@ beforeEach(async () => {
   authenticateUser = context.services.biometrics.authenticateUser;
   authenticateUser.mockClear().mockResolvedValue('cancelled');
 });
-
-async function emitAppStates(...appStates) {
-  for (const appState of appStates) {
-    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState)));
-    await flushUpdates();
-  }
-}
 
 const queryLockScreen = () => screen.queryByText('Heirwell is locked');
 

@@ -2,9 +2,11 @@ import logging
 import smtplib
 import ssl
 from contextlib import AbstractContextManager, closing
+from email.headerregistry import HeaderRegistry
 from email.message import EmailMessage
 from email.policy import SMTP
 from email.utils import formatdate, make_msgid
+from functools import cache, lru_cache
 from urllib.parse import urlsplit
 
 from heirwell.mail import Mail, PermanentMailError, TransientMailError
@@ -14,6 +16,17 @@ logger = logging.getLogger(__name__)
 
 # Below the app's 15-second request timeout, so that a sign-in reports the actual cause.
 TIMEOUT_SECONDS = 10
+
+
+class CachingHeaderRegistry(HeaderRegistry):
+    """HeaderRegistry creates a class and parses the value for every header, even a repeated one."""
+
+    __getitem__ = cache(HeaderRegistry.__getitem__)
+    __call__ = lru_cache(maxsize=32)(HeaderRegistry.__call__)
+
+
+# 7bit, because a relay or an SMS gateway may not support 8BITMIME.
+MESSAGE_POLICY = SMTP.clone(cte_type="7bit", header_factory=CachingHeaderRegistry())
 
 
 class SmtpConnection:
@@ -69,7 +82,7 @@ class SmtpConnection:
             self._client = None
 
     def _build_message(self, mail: Mail) -> EmailMessage:
-        message = EmailMessage(SMTP.clone(cte_type="7bit"))
+        message = EmailMessage(MESSAGE_POLICY)
         message["From"] = self._settings.mail_from
         message["To"] = mail.recipient
         message["Subject"] = _sanitize_header(mail.subject)

@@ -25,9 +25,11 @@ from tests.support.smtp import ScriptedSmtpSink
 
 
 @pytest.fixture(scope="session")
-def database_url():
+def database_url(worker_id):
+    """The test database. Each parallel worker has its own."""
+    suffix = "_test" if worker_id == "master" else f"_test_{worker_id}"
     url = make_url(os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL))
-    test_url = url.set(database=f"{url.database}_test").render_as_string(hide_password=False)
+    test_url = url.set(database=f"{url.database}{suffix}").render_as_string(hide_password=False)
     try:
         create_database_if_missing(test_url)
     except DatabaseSetupError as error:

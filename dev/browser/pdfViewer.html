@@ -36,6 +36,7 @@
         if (container.clientWidth === 0) return;
         viewer.currentScaleValue = 'page-width';
         viewer.currentScale *= Number(frameElement.dataset.scale);
+        container.scrollLeft = (container.scrollWidth - container.clientWidth) / 2;
       }
 
       eventBus.on('pagechanging', ({ pageNumber }) => parent.postMessage({ pageNumber }));

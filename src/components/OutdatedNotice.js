@@ -5,8 +5,6 @@ import { useRegenerateDocument } from '../hooks/useRegenerateDocument';
 import { selectDocumentChanges } from '../redux/documentSelectors';
 import { Notice } from './ui';
 
-const MAX_VISIBLE_CHANGE_COUNT = 2;
-
 /**
  * Says what changed since document `type` was generated, as a button that regenerates it. Renders
  * nothing unless the document is outdated. `hasDocumentName` names the document in the title.
@@ -17,10 +15,8 @@ export function OutdatedNotice({ type, hasDocumentName }) {
   const [regenerateDocument, isRegenerating] = useRegenerateDocument();
   if (changes.length === 0) return null;
 
-  const sentences = changes
-    .slice(0, MAX_VISIBLE_CHANGE_COUNT)
-    .map(({ textKey, params }) => t(textKey, params));
-  const hiddenCount = changes.length - sentences.length;
+  const sentences = [t(changes[0].textKey, changes[0].params)];
+  const hiddenCount = changes.length - 1;
   if (hiddenCount > 0) sentences.push(t('outdated.moreChanges', { count: hiddenCount }));
 
   return (

@@ -45,7 +45,7 @@ export function OfferCard({ type, region }) {
           <OfficialFormButton variant="outlined" url={officialFormUrl} />
         </>
       ) : (
-        <Text color="secondaryText">{t(`offer.content.${type}`, { legalTitle, state })}</Text>
+        <Text variant="secondary">{t(`offer.content.${type}`, { legalTitle, state })}</Text>
       )}
       <Button
         variant="tinted"

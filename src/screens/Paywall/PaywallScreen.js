@@ -3,24 +3,18 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { DocumentHero } from '../../components/DocumentHero';
 import { StackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { SelfHelpFootnote } from '../../components/SelfHelpFootnote';
 import { Button, Notice } from '../../components/ui';
 import { PAID_DOCUMENT_TYPES } from '../../constants/records';
-import { STATE_NAMES } from '../../constants/regions';
 import { REVIEW_STEP_ID } from '../../documents/questions';
 import { selectEntitlementStatus } from '../../redux/billingSlice';
 import { selectDocument } from '../../redux/documentSelectors';
 import { selectProfile } from '../../redux/recordSelectors';
 import { OfferCard } from './OfferCard';
+import { PaywallHero } from './PaywallHero';
 import { PurchaseFooter } from './PurchaseFooter';
-
-function getHeroName(isUnlocked, region) {
-  if (isUnlocked) return 'unlocked';
-  return region in STATE_NAMES ? 'locked' : 'estatePlanOnly';
-}
 
 /** With a `type`, it continues to that document's wizard, at `stepId`, once it is unlocked. */
 export function PaywallScreen({ navigation, route }) {
@@ -31,7 +25,6 @@ export function PaywallScreen({ navigation, route }) {
   const entitlementStatus = useSelector(selectEntitlementStatus);
   const hasAnswers = useSelector((state) => Boolean(selectDocument(state, type)));
   const isUnlocked = entitlementStatus === 'active';
-  const heroName = getHeroName(isUnlocked, region);
   const offeredTypes = type ? [...new Set([type, ...PAID_DOCUMENT_TYPES])] : PAID_DOCUMENT_TYPES;
 
   // popTo replaces this screen when no wizard is below it.
@@ -50,7 +43,7 @@ export function PaywallScreen({ navigation, route }) {
       {entitlementStatus === 'expired' && (
         <Notice icon="time" title={t('expired.title')} message={t('expired.message')} />
       )}
-      <DocumentHero title={t(`hero.${heroName}.title`)} message={t(`hero.${heroName}.message`)}>
+      <PaywallHero region={region} isUnlocked={isUnlocked}>
         {hasAnswers && (
           <Button
             variant="hero"
@@ -60,7 +53,7 @@ export function PaywallScreen({ navigation, route }) {
             onPress={() => navigation.popTo('Wizard', { type, stepId: REVIEW_STEP_ID })}
           />
         )}
-      </DocumentHero>
+      </PaywallHero>
       {offeredTypes.map((offeredType) => (
         <OfferCard key={offeredType} type={offeredType} region={region} />
       ))}

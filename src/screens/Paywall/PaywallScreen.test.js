@@ -126,6 +126,16 @@ it('links the free official text where the state prescribes the wording', async 
   expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining('nysenate.gov'));
 });
 
+it("names another document's official form guide above the offers", async () => {
+  await openFinancialPoa({ plan: buildPlan({ profile: buildProfile({ region: 'TX' }) }) });
+
+  expect(
+    screen.getByText(
+      'In Texas, the Health Care Power of Attorney is a guide to the free official form.',
+    ),
+  ).toBeOnTheScreen();
+});
+
 it('says that purchases are unavailable with the production Billing', async () => {
   await openFinancialPoa({
     prepareContext: ({ services }) => (services.billing = productionBilling),

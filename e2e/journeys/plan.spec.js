@@ -1,4 +1,5 @@
 import familyPlan from '../../dev/plans/family-colorado.json';
+import { buildAsset, buildPlan } from '../../test/builders';
 import { createAccount, openSignedInApp } from '../support/accounts';
 import { getRow, swipeRow } from '../support/rows';
 import {
@@ -82,6 +83,18 @@ test('a planner adds people and splits an asset between them', async ({ page }) 
       { fullName: 'Mia Moreno', dob: '2017-03-21', notifiable: false, formComplete: false },
       { estValue: '1250000.00', allocations: [{ percent: '50.00' }, { percent: '50.00' }] },
     ]);
+});
+
+test('a long list scrolls to a new asset', async ({ page }) => {
+  // These ids sort before the UUID of the new asset.
+  const assets = Array.from({ length: 30 }, (_, index) => buildAsset({ id: `00-${index}` }));
+  await openSignedInApp(page, await createAccount(buildPlan({ assets })));
+  await openTab(page, 'Assets');
+  await startAsset(page, 'Lake cabin');
+
+  await pressButton(page, 'Save');
+
+  await expect(getRow(page, 'Lake cabin')).toBeInViewport();
 });
 
 test.describe('a swiped row', () => {

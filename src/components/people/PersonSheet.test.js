@@ -7,6 +7,7 @@ import {
   pressControl,
   renderApp,
   selectDate,
+  writeRemoteRecord,
 } from '../../../test/renderApp';
 import { RootNavigator } from '../../navigation/RootNavigator';
 import { PersonSheet } from './PersonSheet';
@@ -67,6 +68,15 @@ it('keeps the other fields of an edited person', async () => {
   expect(listServerRecords('beneficiary')).toMatchObject([
     { id: 'ana', fullName: 'Ana Vega', email: 'ana@example.com', notifiable: true },
   ]);
+});
+
+it('keeps an e-mail that another device changed during the edit', async () => {
+  const context = await renderSheet({ person: buildBeneficiary() });
+  await writeRemoteRecord(context, 'beneficiary', buildBeneficiary({ email: 'vega@example.com' }));
+
+  await pressButton('Save');
+
+  expect(context.listServerRecords('beneficiary')).toMatchObject([{ email: 'vega@example.com' }]);
 });
 
 it('asks before discarding a typed name', async () => {

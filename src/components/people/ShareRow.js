@@ -24,7 +24,9 @@ export function ShareRow({ ref, person, percent, error, onChange, onRemove }) {
         <View style={styles.person}>
           {width >= MIN_WINDOW_WIDTH_FOR_AVATAR && <PersonAvatar beneficiary={person} isSmall />}
           <View style={layout.fill}>
-            <Text variant="title">{person.fullName}</Text>
+            <Text variant="title" numberOfLines={3}>
+              {person.fullName}
+            </Text>
             <Text variant="secondary">{t(`common:relationship.${person.relationship}`)}</Text>
           </View>
         </View>

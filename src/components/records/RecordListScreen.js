@@ -15,6 +15,8 @@ import { Button, IconButton, IconTile, SearchField, showToast, StateCard } from 
 
 // FlashList would otherwise anchor the visible row, and hide the matches of a search above it.
 const NO_SCROLL_ANCHOR = { disabled: true };
+// The list can measure its rows only after the editor has uncovered it.
+const SCREEN_TRANSITION_MS = 350;
 
 const getRecordId = (record) => record.id;
 
@@ -57,8 +59,11 @@ export function RecordListScreen({
   // A new record is the last row, which can be off screen when its editor closes.
   useFocusEffect(
     useCallback(() => {
-      if (recordCount > countBeforeAddRef.current) listRef.current.scrollToEnd();
+      const hasNewRecord = recordCount > countBeforeAddRef.current;
       countBeforeAddRef.current = Infinity;
+      if (!hasNewRecord) return undefined;
+      const timer = setTimeout(() => listRef.current.scrollToEnd(), SCREEN_TRANSITION_MS);
+      return () => clearTimeout(timer);
     }, [recordCount]),
   );
 

@@ -19,9 +19,9 @@ const BENEFICIARIES = [
   buildBeneficiary({ id: 'dee', fullName: 'Dee Ruiz', isDeceased: true }),
 ];
 
-async function openHouse(percentsByBeneficiaryId) {
+async function openHouse(percentsByBeneficiaryId, beneficiaries = BENEFICIARIES) {
   const assets = [buildAsset({}, percentsByBeneficiaryId)];
-  const context = await renderApp({ plan: buildPlan({ assets, beneficiaries: BENEFICIARIES }) });
+  const context = await renderApp({ plan: buildPlan({ assets, beneficiaries }) });
   await openTab('Assets');
   await pressButton(/^House/);
   return context;
@@ -136,4 +136,15 @@ it('drops the share of a person deleted on another device and keeps the typed on
   await deleteRemoteRecord(context, 'beneficiary', 'ana');
 
   expect(listPercents()).toEqual(['40']);
+});
+
+it('offers no 101st share', async () => {
+  const beneficiaries = Array.from({ length: 100 }, (_, index) =>
+    buildBeneficiary({ id: `p${index}` }),
+  );
+
+  await openHouse(Object.fromEntries(beneficiaries.map(({ id }) => [id, '1.00'])), beneficiaries);
+
+  expect(screen.getByText('You can split this among up to 100 people.')).toBeOnTheScreen();
+  expect(screen.queryByText('Add a person or charity')).not.toBeOnTheScreen();
 });

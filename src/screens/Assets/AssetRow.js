@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ShareBar } from '../../components/ShareBar';
 import { useShareBadge } from '../../components/people';
@@ -11,11 +11,16 @@ import { formatMoney } from '../../lib/money';
 import { layout } from '../../styles/layout';
 import { useAssetDeletion } from './useAssetDeletion';
 
+// The value wraps below the name once the name would be narrower than this.
+const NAME_MIN_WIDTH = 110;
+
 export function AssetRow({ asset }) {
   const { t } = useTranslation('assets');
   const navigation = useNavigation();
   const requestDeletion = useAssetDeletion();
   const shareBadge = useShareBadge(asset.allocations);
+  const { fontScale } = useWindowDimensions();
+  const nameWidthStyle = { flexBasis: NAME_MIN_WIDTH * fontScale };
 
   return (
     <DeletableCard
@@ -27,7 +32,7 @@ export function AssetRow({ asset }) {
       <View style={layout.row}>
         <IconTile icon={ASSET_TYPE_ICONS[asset.type]} />
         <View style={[layout.fill, layout.wrap, styles.text]}>
-          <View style={styles.name}>
+          <View style={[styles.name, nameWidthStyle]}>
             <Text variant="title" numberOfLines={3}>
               {asset.name}
             </Text>
@@ -50,6 +55,5 @@ export function AssetRow({ asset }) {
 
 const styles = StyleSheet.create({
   text: { rowGap: 2 },
-  // The value wraps below the name once the name would be narrower than this basis.
-  name: { flexGrow: 1, flexBasis: 110 },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

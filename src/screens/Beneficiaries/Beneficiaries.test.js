@@ -105,8 +105,8 @@ describe('editor', () => {
   });
 
   it.each([
-    ['David', ['Roth IRA', 'Passes outside your will', 'Everything else', 'Executor']],
-    ['Valley', ['Cash gift', '$2,500']],
+    ['David', ['Roth IRA', '100% · Passes outside your will', 'Everything else', 'Executor']],
+    ['Valley', ['Cash gift', '$2,500 · In your will']],
   ])('lists the shares and roles of %s', async (name, expectedTexts) => {
     await openBeneficiaries(familyPlan);
 
@@ -145,6 +145,17 @@ describe('deletion', () => {
     await openTab('Assets');
 
     expect(screen.getByRole('button', { name: /^House/ })).toHaveTextContent(/50% — incomplete/);
+  });
+
+  it('keeps the editor and its unsaved edit when a child is left out', async () => {
+    await openBeneficiaries(familyPlan);
+    await pressButton(/^Mia/);
+    await fillField('Full name', 'Mia Vega');
+    await pressButton('Delete beneficiary');
+
+    await pressButton('Leave out of my will');
+
+    expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Mia Vega');
   });
 
   it('can instead keep a child in the plan and leave them out of the will', async () => {

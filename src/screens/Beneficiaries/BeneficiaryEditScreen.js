@@ -51,7 +51,7 @@ export function BeneficiaryEditScreen({ navigation, route }) {
       >
         <Card style={layout.formStack}>
           <FullNameField control={control} relationship={relationship} />
-          <RelationshipField control={control} isSingleRow={Boolean(beneficiaryId)} />
+          <RelationshipField control={control} />
           {isPerson && (
             <PersonBirthDateField
               control={control}

@@ -38,11 +38,12 @@ export function BeneficiaryRow({ beneficiary }) {
   const shareSummary = useShareSummary(beneficiary);
   const { id, fullName, relationship, formComplete, isDeceased } = beneficiary;
 
-  const trailing = formComplete ? (
-    <CompleteMark size={22} />
-  ) : (
-    <Icon name="chevron-forward" color="secondaryText" />
-  );
+  const trailing =
+    formComplete && !isDeceased ? (
+      <CompleteMark size={22} />
+    ) : (
+      <Icon name="chevron-forward" color="secondaryText" />
+    );
 
   return (
     <DeletableCard

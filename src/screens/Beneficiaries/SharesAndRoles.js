@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { Badge, Card, Icon, ListItem, Text } from '../../components/ui';
+import { Card, ListItem, Text } from '../../components/ui';
 import { ASSET_TYPE_ICONS, DOCUMENT_TYPE_ICONS } from '../../constants/icons';
 import { SPACING } from '../../constants/theme';
 import { formatPercent } from '../../lib/allocations';
@@ -14,26 +14,24 @@ import { selectPersonReferences } from '../../redux/beneficiarySelectors';
 const GIFT_ICONS = {
   cashGifts: 'gift',
   residuaryShares: 'pie-chart',
-  contingentShares: 'git-branch',
+  contingentShares: 'pie-chart-outline',
   petCare: 'paw',
 };
+
+function formatSubtitle(quantity, description) {
+  return quantity ? `${quantity} · ${description}` : description;
+}
 
 function AssetShareItem({ asset, percent }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const description =
+    asset.transferMethod === 'will' ? t(`assetType.${asset.type}`) : t('assets:outsideWill');
   return (
     <ListItem
       icon={ASSET_TYPE_ICONS[asset.type]}
       title={asset.name}
-      subtitle={
-        asset.transferMethod === 'will' ? t(`assetType.${asset.type}`) : t('assets:outsideWill')
-      }
-      trailing={
-        <>
-          <Badge tone="accent" label={formatPercent(percent)} />
-          <Icon name="chevron-forward" color="secondaryText" />
-        </>
-      }
+      subtitle={formatSubtitle(formatPercent(percent), description)}
       onPress={() => navigation.navigate('AssetEdit', { assetId: asset.id })}
     />
   );
@@ -41,13 +39,12 @@ function AssetShareItem({ asset, percent }) {
 
 function GiftItem({ field, amount, percent }) {
   const { t } = useTranslation('beneficiaries');
-  const size = percent ? formatPercent(percent) : amount && formatMoney(amount);
+  const quantity = percent ? formatPercent(percent) : amount && formatMoney(amount);
   return (
     <ListItem
       icon={GIFT_ICONS[field]}
       title={t(`gifts.${field}.title`)}
-      subtitle={t(`gifts.${field}.subtitle`)}
-      trailing={size ? <Badge tone="accent" label={size} /> : null}
+      subtitle={formatSubtitle(quantity, t(`gifts.${field}.subtitle`))}
     />
   );
 }

@@ -27,13 +27,13 @@ function buildDialog(beneficiary, { assetShares, gifts, roles, isExcluded }, t) 
     icon: 'person-remove',
     tone: 'danger',
     title: t('records:deleteQuestion', { name: beneficiary.fullName }),
-    message: sentences.filter(Boolean).join(' '),
+    message: sentences.filter(Boolean).join('\n\n'),
     actions: canExclude ? [excludeAction, deleteAction] : [deleteAction],
   };
 }
 
 /**
- * Returns `requestDeletion(beneficiary)`, which asks first and resolves to false on cancel. A
+ * Returns `requestDeletion(beneficiary)`, which asks first and resolves to whether it deleted. A
  * child whom a will does not name can claim a share, so it offers to exclude a child instead.
  */
 export function useBeneficiaryDeletion() {
@@ -52,6 +52,6 @@ export function useBeneficiaryDeletion() {
       await store.dispatch(deleteRecord('beneficiary', beneficiary.id));
       showToast(t('records:deleted'));
     }
-    return choice !== null;
+    return choice === 'delete';
   };
 }

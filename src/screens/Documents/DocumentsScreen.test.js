@@ -143,6 +143,22 @@ describe('Preview', () => {
     expect(services.files.shareFile).toHaveBeenCalledWith(expectedFile);
   });
 
+  it('prints a copy under the readable name', async () => {
+    const { services } = await openWill(readyPlan);
+
+    await pressButton('Print');
+
+    expect(services.print.printPdf).toHaveBeenCalledWith(`file:///cache/${expectedFile.fileName}`);
+  });
+
+  it('opens Review from Edit answers', async () => {
+    await openWill(readyPlan);
+
+    await pressButton('Edit answers');
+
+    expect(screen.getByRole('heading', { name: 'Here’s what it says' })).toBeOnTheScreen();
+  });
+
   it('says what to do when printing fails', async () => {
     const { services } = await openWill(readyPlan);
     services.print.printPdf.mockRejectedValue(new Error('No print service'));

@@ -1,5 +1,5 @@
 import familyPlan from '../../dev/plans/family-colorado.json';
-import { buildBeneficiary } from '../../test/builders';
+import { buildAsset, buildBeneficiary, buildPlan } from '../../test/builders';
 import {
   buildMonitorSettings,
   buildNotifiablePlan,
@@ -147,4 +147,11 @@ test('prerequisites and previews', async ({ page, captureScreen }) => {
   await captureScreen('monitoring-previews');
   await pressRow(page, 'David Moreno');
   await captureScreen('monitoring-notice');
+});
+
+test('previews without a beneficiary', async ({ page, captureScreen }) => {
+  await openMonitoring(page, await createAccount(buildPlan({ assets: [buildAsset()] })));
+  await pressRow(page, 'See what each person gets');
+  await waitForText(page, 'Nobody to tell yet');
+  await captureScreen('monitoring-previews-empty');
 });

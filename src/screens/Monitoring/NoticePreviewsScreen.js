@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StackHeader } from '../../components/Header';
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { Screen } from '../../components/Screen';
-import { Button, IconTile, Notice, StateCard } from '../../components/ui';
+import { Button, Notice, StateCard } from '../../components/ui';
+import { BeneficiariesIllustration } from '../Beneficiaries/BeneficiariesIllustration';
 import { LinkRow } from './LinkRow';
 import { LoadStateCard } from './LoadStateCard';
 import { NoticeSheet } from './NoticeSheet';
@@ -78,7 +79,7 @@ export function NoticePreviewsScreen({ navigation }) {
       {!notices && <LoadStateCard error={error} onRetry={retryLoad} />}
       {notices?.length === 0 && (
         <StateCard
-          illustration={<IconTile icon="people" isLarge />}
+          illustration={<BeneficiariesIllustration />}
           title={t('previews.empty.title')}
           message={t('previews.empty.message')}
         >

@@ -30,7 +30,7 @@ export function PulseIllustration() {
         <Circle cx={125} cy={26} r={10} fill={colors.brandLeaf} />
         <Path
           d="M125 31.5c-8-5-6-10.5-2.5-10 1.2.2 2 1 2.5 2 .5-1 1.3-1.8 2.5-2 3.5-.5 5.5 5-2.5 10Z"
-          fill={colors.heroButtonText}
+          fill={colors.onHero}
         />
       </Svg>
     </View>

@@ -1,13 +1,18 @@
 import { listMessages } from './accounts';
 import { expect, fillField, pressButton, selectDate } from './test';
 
+/** Waits for the code form and resolves to the latest code sent to `email`. */
+export async function readCode(page, email) {
+  await expect(page.getByRole('heading', { name: 'Check your e-mail' })).toBeVisible();
+  const messages = await listMessages(email);
+  return /\b\d{6}\b/.exec(messages.at(-1).text)[0];
+}
+
 /** On an e-mail form, has a code sent to `email` and resolves to that code. */
 export async function requestCode(page, email) {
   await fillField(page, 'E-mail address', email);
   await pressButton(page, 'Send code');
-  await expect(page.getByRole('heading', { name: 'Check your e-mail' })).toBeVisible();
-  const messages = await listMessages(email);
-  return /\b\d{6}\b/.exec(messages.at(-1).text)[0];
+  return readCode(page, email);
 }
 
 export async function signInByEmail(page, email) {

@@ -3,12 +3,14 @@ import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import family from '../../../dev/plans/family-colorado.json';
+import { markGenerated } from '../../../test/generatedPlans';
 import { updateDocument } from '../../../test/planEdits';
 import {
   fillField,
   flushUpdates,
   launchApp,
   navigateTo,
+  openTab,
   pressButton,
 } from '../../../test/renderApp';
 import { chooseAnswer, expectHeading, pressNext, renderWizard } from '../../../test/renderWizard';
@@ -121,6 +123,16 @@ describe('saving', () => {
 
     expect(screen.getByText('Not saved')).toBeOnTheScreen();
     expect(screen.getByLabelText(WISHES_LABEL)).toHaveDisplayValue('No flowers.');
+  });
+
+  it('keeps a ready will current when a step is confirmed unchanged', async () => {
+    await renderWizard('will', markGenerated(family, 'will'), 'gifts');
+
+    await pressNext();
+    await pressButton('Close');
+    await openTab('Documents');
+
+    expect(screen.getByText('Ready')).toBeOnTheScreen();
   });
 
   it('changes nothing when a step with a suggested answer is only opened', async () => {

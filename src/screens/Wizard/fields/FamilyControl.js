@@ -7,14 +7,16 @@ import { PersonSheet } from '../../../components/people';
 import { Button, IconButton, ListCard, ListItem, Notice, Text } from '../../../components/ui';
 import { SPACING } from '../../../constants/theme';
 import { getMissingRelationship, listFamilyMembers } from '../../../documents/questions';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { isChildOrStepchild } from '../../../lib/beneficiaryForm';
 import { calculateAge } from '../../../lib/dates';
 import { layout } from '../../../styles/layout';
+import { useBeneficiaryDeletion } from '../../Beneficiaries/useBeneficiaryDeletion';
 
 const CHILD_RELATIONSHIPS = ['child', 'stepchild'];
 const DECEASED_CHILD = { fullName: '', relationship: 'child', isDeceased: true };
 
-function FamilyMember({ person, currentDate, onEdit }) {
+function FamilyMember({ person, currentDate, onEdit, onDelete }) {
   const { t } = useTranslation('willQuestions');
   const name = person.fullName;
   const relationship = t(`common:relationship.${person.relationship}`);
@@ -39,6 +41,12 @@ function FamilyMember({ person, currentDate, onEdit }) {
             label={t('family.edit', { name })}
             onPress={onEdit}
           />
+          <IconButton
+            icon="trash-outline"
+            variant="plain"
+            label={t('family.delete', { name })}
+            onPress={onDelete}
+          />
         </View>
       }
     />
@@ -49,6 +57,7 @@ function FamilyMember({ person, currentDate, onEdit }) {
 export function FamilyControl({ context: { plan, currentDate } }) {
   const { t } = useTranslation('willQuestions');
   const [sheetProps, setSheetProps] = useState(null);
+  const [requestDeletion] = useAsyncAction(useBeneficiaryDeletion());
   const members = listFamilyMembers(plan);
   const missingRelationship = getMissingRelationship(plan);
   const closeSheet = () => setSheetProps(null);
@@ -78,6 +87,7 @@ export function FamilyControl({ context: { plan, currentDate } }) {
               person={person}
               currentDate={currentDate}
               onEdit={() => setSheetProps({ person, canMarkDeceased: true })}
+              onDelete={() => requestDeletion(person)}
             />
           ))}
         </ListCard>

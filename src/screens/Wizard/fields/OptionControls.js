@@ -24,7 +24,7 @@ function PersonCard({ option: { person, noteKey }, ...props }) {
   );
 }
 
-export function OptionCard({ context, option, ...props }) {
+function OptionCard({ context, option, ...props }) {
   const formatText = useWizardText(context);
   if (option.person) return <PersonCard option={option} {...props} />;
   const title = formatText(option, 'title');
@@ -32,12 +32,21 @@ export function OptionCard({ context, option, ...props }) {
   return <ChoiceCard icon={option.icon} title={title} subtitle={description} {...props} />;
 }
 
-export function RadioGroup({ context, step, children }) {
+export function RadioGroup({ context, step, options, value, onChange }) {
   const formatText = useWizardText(context);
   const topic = formatText(step, 'topic');
+  if (options.length === 0) return null;
   return (
     <View role="radiogroup" aria-label={topic} style={layout.stack}>
-      {children}
+      {options.map((option) => (
+        <OptionCard
+          key={option.value}
+          context={context}
+          option={option}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
     </View>
   );
 }
@@ -49,20 +58,11 @@ function RestrictionNotice({ context, field }) {
   return <Notice tone="accent" icon="information-circle" message={formatText(restriction)} />;
 }
 
-export function ChoiceControl({ context, step, field, value, onChange }) {
+export function ChoiceControl(props) {
+  const { context, field } = props;
   return (
     <>
-      <RadioGroup context={context} step={step}>
-        {field.listOptions(context).map((option) => (
-          <OptionCard
-            key={option.value}
-            context={context}
-            option={option}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </RadioGroup>
+      <RadioGroup {...props} options={field.listOptions(context)} />
       <RestrictionNotice context={context} field={field} />
     </>
   );

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { PersonPickerSheet } from '../../../components/people';
 import { Button } from '../../../components/ui';
 import { NO_PERSON } from '../../../documents/questions';
-import { OptionCard, RadioGroup } from './OptionControls';
+import { RadioGroup } from './OptionControls';
 
 // Any further candidates are in the searchable sheet.
 const MAX_CARD_COUNT = 6;
 
-export function PersonControl({ context, step, field, value, onChange }) {
+export function PersonControl(props) {
+  const { context, step, field, value, onChange } = props;
   const { t } = useTranslation('wizard');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [pickedId, setPickedId] = useState(value);
@@ -21,7 +22,11 @@ export function PersonControl({ context, step, field, value, onChange }) {
     cards.push({ value: pickedId, person: pickedPerson });
   }
   const pickerIds = new Set(options.slice(MAX_CARD_COUNT).map((option) => option.value));
-  const noPersonOption = { value: NO_PERSON, textKey: `${step.textKey}.none` };
+  const noPersonOption = {
+    value: NO_PERSON,
+    icon: 'remove-circle',
+    textKey: `${step.textKey}.none`,
+  };
 
   function pickPerson(id) {
     setIsPickerOpen(false);
@@ -29,28 +34,15 @@ export function PersonControl({ context, step, field, value, onChange }) {
     onChange(id);
   }
 
-  const renderCard = (option) => (
-    <OptionCard
-      key={option.value}
-      context={context}
-      option={option}
-      isSelected={option.value === value}
-      onPress={() => onChange(option.value)}
-    />
-  );
-
   return (
     <>
-      <RadioGroup context={context} step={step}>
-        {cards.map(renderCard)}
-        <Button
-          variant="dashed"
-          icon="add"
-          label={cards.length > 0 ? t('someoneElse') : t('addSomeone')}
-          onPress={() => setIsPickerOpen(true)}
-        />
-        {field.isOptional && renderCard(noPersonOption)}
-      </RadioGroup>
+      <RadioGroup {...props} options={field.isOptional ? [...cards, noPersonOption] : cards} />
+      <Button
+        variant="dashed"
+        icon="add"
+        label={cards.length > 0 ? t('someoneElse') : t('addSomeone')}
+        onPress={() => setIsPickerOpen(true)}
+      />
       {isPickerOpen && (
         <PersonPickerSheet
           title={t('choosePerson')}

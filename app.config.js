@@ -9,6 +9,10 @@ const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const googleClientId = process.env.GOOGLE_CLIENT_ID;
 const facebookAppId = process.env.FACEBOOK_APP_ID;
 
+if (process.env.NODE_ENV === 'production' && !apiUrl) {
+  throw new Error('A release build requires EXPO_PUBLIC_API_URL.');
+}
+
 // Google returns to /auth/redirect on the API's host, which the app claims as a verified link.
 if (googleClientId && !apiUrl?.startsWith('https://')) {
   throw new Error('GOOGLE_CLIENT_ID requires EXPO_PUBLIC_API_URL to be an https:// URL.');
@@ -62,6 +66,7 @@ module.exports = {
       'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
     intentFilters: appLinkHosts.map((host) => ({
@@ -103,6 +108,7 @@ module.exports = {
     '@react-native-community/datetimepicker',
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
+    path.join(__dirname, 'plugins', 'withAsyncStorageSize.js'),
   ],
   extra: { apiUrl, googleClientId, facebookAppId },
 };

@@ -13,29 +13,26 @@ const TRANSFORMED_PACKAGES = [
   'uuid',
 ];
 
-const sharedConfig = {
-  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
-  clearMocks: true,
-};
+const resolveSourceDirectories = (...names) => names.map((name) => `<rootDir>/src/${name}`);
 
 // Pure modules run once, in Node.
 const logicProject = {
-  ...sharedConfig,
   displayName: 'logic',
-  testMatch: [
-    '<rootDir>/src/{api,constants,documents,lib,locales,redux,sync}/**/*.test.js',
-    '<rootDir>/dev/**/*.test.js',
+  roots: [
+    '<rootDir>/dev',
+    ...resolveSourceDirectories('api', 'constants', 'documents', 'lib', 'locales', 'redux', 'sync'),
   ],
+  clearMocks: true,
   setupFilesAfterEnv: ['<rootDir>/test/setupConsole.js'],
 };
 
 // Screens and adapters run under each phone's preset.
 function createPhoneProject(platform) {
   return {
-    ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/src/{components,hooks,navigation,screens,services}/**/*.test.js'],
+    roots: resolveSourceDirectories('components', 'hooks', 'navigation', 'screens', 'services'),
+    clearMocks: true,
     setupFilesAfterEnv: ['<rootDir>/test/setupConsole.js', '<rootDir>/test/setupPhone.js'],
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
     moduleNameMapper: {

@@ -15,10 +15,12 @@ export function FindingNotice({ finding, type, onFixStep }) {
   const { textKey, params, isBlocking, fix } = finding;
 
   function openFix() {
-    const { profile, assetId, beneficiaryId, stepId } = fix;
+    const { profile, assetId, beneficiaryId, signedCopyId, documentType, stepId } = fix;
     if (profile) navigation.navigate('ProfileEdit');
     else if (assetId) navigation.navigate('AssetEdit', { assetId });
     else if (beneficiaryId) navigation.navigate('BeneficiaryEdit', { beneficiaryId });
+    else if (signedCopyId)
+      navigation.navigate('SignedCopyEdit', { type: documentType, signedCopyId });
     else if (onFixStep) onFixStep(stepId);
     else openWizard(type, stepId);
   }

@@ -15,7 +15,7 @@ import { Button, IconButton, IconTile, SearchField, showToast, StateCard } from 
 
 // FlashList would otherwise anchor the visible row, and hide the matches of a search above it.
 const NO_SCROLL_ANCHOR = { disabled: true };
-// The list can measure its rows only after the editor has uncovered it.
+// The scroll waits until the editor has uncovered the list, so that the planner sees it.
 const SCREEN_TRANSITION_MS = 350;
 
 const getRecordId = (record) => record.id;

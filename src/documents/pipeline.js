@@ -46,7 +46,7 @@ export function renderDocumentHtml(type, templateVersion, input) {
 
 /**
  * Returns `{title, summary, attendees, witnessRule, excludedWitnessNames, steps, afterwards,
- * citation}`. Each value is a string or a list of strings.
+ * citation}`. Each value is a string or a list of strings; `witnessRule` and `citation` may be null.
  */
 export function buildSigningGuide(type, templateVersion, input) {
   return getTemplate(type, templateVersion).buildSigningGuide(input);

@@ -1,8 +1,13 @@
 import isEqual from 'fast-deep-equal';
 
 import { sortById } from '../../lib/collections';
-import { createPoaChange, listFieldChanges } from '../poa/changes';
-import { diffById, listNameChanges, listRegionChanges } from '../shared/changes';
+import {
+  createChange,
+  diffById,
+  listFieldChanges,
+  listNameChanges,
+  listRegionChanges,
+} from '../shared/changes';
 
 const SHARE_FIELDS = ['cashGifts', 'residuaryShares', 'contingentShares'];
 const PLAN_FIELDS = [
@@ -32,8 +37,8 @@ function resolvePersonIds(input) {
 function listItemChanges(previousItems, items, { keyPrefix, nameField, fields }) {
   const { added, removed, retained } = diffById(previousItems, items);
   return [
-    ...added.map((item) => createPoaChange('added', { name: item[nameField] })),
-    ...removed.map((item) => createPoaChange('removed', { name: item[nameField] })),
+    ...added.map((item) => createChange('added', { name: item[nameField] })),
+    ...removed.map((item) => createChange('removed', { name: item[nameField] })),
     ...retained.flatMap(([previousItem, item]) => [
       ...listNameChanges(previousItem[nameField], item[nameField]),
       ...listFieldChanges(previousItem, item, {
@@ -54,7 +59,7 @@ export function listEstatePlanChanges(previousInput, input) {
     ...listRegionChanges(previous.region, current.region),
     ...current.documents
       .filter((document, index) => !isEqual(document, previous.documents[index]))
-      .map((document) => createPoaChange(`document.${document.type}`)),
+      .map((document) => createChange(`document.${document.type}`)),
     ...listItemChanges(previous.people, current.people, {
       keyPrefix: 'person',
       nameField: 'fullName',

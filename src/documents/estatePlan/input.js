@@ -3,14 +3,11 @@ import isEqual from 'fast-deep-equal';
 import { parseHundredths } from '../../lib/hundredths';
 import { createContext, findDocument, getAnswers } from '../shared/context';
 import { comparePeople, compareText, listMinorChildren } from '../shared/people';
+import { compareAssets, createSharesEncoder, trimText } from '../shared/snapshot';
 import { getHomesteadRestriction, getPetCare, listBequests, listCashGifts } from '../will/gifts';
 
 // The estate plan is not among them: if it reported on itself, generating it would outdate it.
 const REPORTED_TYPES = ['will', 'poa_financial', 'poa_healthcare'];
-
-function trimText(text) {
-  return text?.trim() || null;
-}
 
 function buildPeople({ plan, currentDate }) {
   const will = getAnswers('will', plan);
@@ -61,9 +58,7 @@ function buildAssets({ plan, answers, currentDate }, willContext, encodeShares) 
       disposition: getDisposition(asset),
       shares: encodeShares(asset.allocations),
     }))
-    .sort(
-      (first, second) => compareText(first.name, second.name) || compareText(first.id, second.id),
-    );
+    .sort(compareAssets);
 }
 
 function summarizeDocument(type, { plan, getStatus }) {
@@ -88,18 +83,12 @@ function summarizeDocument(type, { plan, getStatus }) {
   return { type, status, signedCopy: signedCopies.at(-1) ?? null };
 }
 
-/** As in the will's input, a share is `[personIndex, hundredths]`, to fit the record size limit. */
 export function buildEstatePlanInput(context) {
   const { plan, answers, currentDate } = context;
   const willContext = createContext('will', plan, currentDate);
   const will = willContext.answers;
   const people = buildPeople(context);
-  const indexesById = new Map(people.map((person, index) => [person.id, index]));
-  const encodeShares = (shares = [], field = 'percent') =>
-    shares
-      .filter((share) => indexesById.has(share.beneficiaryId))
-      .map((share) => [indexesById.get(share.beneficiaryId), parseHundredths(share[field])])
-      .sort(([index], [otherIndex]) => index - otherIndex);
+  const encodeShares = createSharesEncoder(new Map(people.map(({ id }, index) => [id, index])));
 
   return {
     legalName: plan.profile.legalName,

@@ -1,24 +1,18 @@
 import isEqual from 'fast-deep-equal';
 
-import { listNameChanges, listRegionChanges } from '../shared/changes';
-
-export function createPoaChange(key, params = {}) {
-  return { textKey: `poaChanges:${key}`, params };
-}
-
-/** Returns the change `${keyPrefix}.${field}` for each of `fields` that differs. */
-export function listFieldChanges(previous, current, { keyPrefix, fields, params }) {
-  return fields
-    .filter((field) => !isEqual(previous[field], current[field]))
-    .map((field) => createPoaChange(`${keyPrefix}.${field}`, params));
-}
+import {
+  createChange,
+  listFieldChanges,
+  listNameChanges,
+  listRegionChanges,
+} from '../shared/changes';
 
 function listAgentChanges(role, previousAgent, agent) {
   if (isEqual(previousAgent, agent)) return [];
-  if (!agent) return [createPoaChange(`${role}.removed`, { name: previousAgent.fullName })];
+  if (!agent) return [createChange(`${role}.removed`, { name: previousAgent.fullName })];
 
   const params = { name: agent.fullName };
-  if (previousAgent?.id !== agent.id) return [createPoaChange(`${role}.appointed`, params)];
+  if (previousAgent?.id !== agent.id) return [createChange(`${role}.appointed`, params)];
   return [
     ...listNameChanges(previousAgent.fullName, agent.fullName),
     ...listFieldChanges(previousAgent, agent, {

@@ -16,10 +16,6 @@ function getFix(field) {
   return { stepId: STEP_IDS[field] ?? field };
 }
 
-function createPoaFinding(code, options) {
-  return createFinding(code, { ...options, namespace: 'poaFindings' });
-}
-
 /** `answer` is one value or a list of values. */
 function includesAny(answer, values) {
   return [answer].flat().some((value) => values.includes(value));
@@ -33,7 +29,7 @@ function checkRequiredAnswers(type, { answers }, requiredFields) {
     missingFields.push('effectiveDate');
   }
   return missingFields.map((field) =>
-    createPoaFinding('answer_missing', { variant: field, fix: getFix(field) }),
+    createFinding('answer_missing', { variant: field, fix: getFix(field) }),
   );
 }
 
@@ -43,7 +39,7 @@ function checkRestrictions(type, { plan, answers }) {
   return listRestrictions(type, region, answers)
     .filter(({ field, values }) => includesAny(answers[field], values))
     .map(({ field, reason }) =>
-      createPoaFinding('option_not_allowed', { variant: reason, params, fix: getFix(field) }),
+      createFinding('option_not_allowed', { variant: reason, params, fix: getFix(field) }),
     );
 }
 
@@ -52,7 +48,7 @@ function checkPlannerAge({ plan, currentDate }) {
   if (!isMinor(plan.profile, plan, currentDate)) return [];
   const { region } = plan.profile;
   const params = { state: STATE_NAMES[region], age: getAgeOfMajority(region) };
-  return [createPoaFinding('planner_minor', { params, fix: { profile: true } })];
+  return [createFinding('planner_minor', { params, fix: { profile: true } })];
 }
 
 export function validatePoa(type, context, requiredFields) {

@@ -1,3 +1,4 @@
+import { trimText } from '../shared/snapshot';
 import { CHOICES_BY_TYPE, EFFECTIVE_CONDITIONS } from './choices';
 
 /** Returns `selectedValues` in the order of `values`, so that tap order outdates nothing. */
@@ -32,6 +33,6 @@ export function buildPoaInput(type, { plan, answers, peopleById }, selectFields)
     powers: normalizeSelection(CHOICES_BY_TYPE[type].powers, answers.powers),
     effectiveCondition,
     effectiveDate: (effectiveCondition === 'on_date' && answers.effectiveDate) || null,
-    instructions: answers.instructions?.trim() || null,
+    instructions: trimText(answers.instructions),
   };
 }

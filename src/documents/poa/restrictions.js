@@ -48,7 +48,7 @@ export function getAllowedChoices(type, field, region, answers = {}) {
   return {
     values: values.filter((value) => !restriction.values.includes(value)),
     reason: {
-      textKey: `poaFindings:option_not_allowed.${restriction.reason}.message`,
+      textKey: `findings:option_not_allowed.${restriction.reason}.message`,
       params: { state: STATE_NAMES[region] },
     },
   };

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import { STATE_NAMES } from '../../constants/regions';
 import { indexById } from '../../lib/collections';
 
@@ -26,4 +28,11 @@ export function listRegionChanges(previousRegion, region) {
   if (previousRegion === region) return [];
   const state = STATE_NAMES[region];
   return [state ? createChange('region', { state }) : createChange('regionUnsupported')];
+}
+
+/** Returns the change `${keyPrefix}.${field}` for each of `fields` that differs. */
+export function listFieldChanges(previous, current, { keyPrefix, fields, params }) {
+  return fields
+    .filter((field) => !isEqual(previous[field], current[field]))
+    .map((field) => createChange(`${keyPrefix}.${field}`, params));
 }

@@ -14,8 +14,8 @@ const BLOCKING_CODES = new Set([
   'spouse_not_named',
 ]);
 
-/** `variant` selects one of several texts nested under `code` in the locale file `namespace`. */
-export function createFinding(code, { fix, params = {}, variant, namespace = 'findings' }) {
-  const textKey = variant ? `${namespace}:${code}.${variant}` : `${namespace}:${code}`;
+/** `variant` selects one of several texts nested under `code` in findings.json. */
+export function createFinding(code, { fix, params = {}, variant }) {
+  const textKey = variant ? `findings:${code}.${variant}` : `findings:${code}`;
   return { code, isBlocking: BLOCKING_CODES.has(code), textKey, params, fix };
 }

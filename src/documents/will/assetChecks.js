@@ -1,8 +1,8 @@
-import { formatPercent, FULL_SHARE, isAllocationComplete, sumShares } from '../../lib/allocations';
-import { formatHundredths } from '../../lib/hundredths';
+import { isAllocationComplete } from '../../lib/allocations';
 import { checkPersonReferences, checkPrintedText } from '../shared/checks';
 import { createFinding } from '../shared/findings';
 import { formatShortNames } from '../shared/people';
+import { formatAssignedPercent, formatUnassignedPercent } from '../shared/shares';
 import { getHomesteadRestriction, listAssets, listBeneficiaryIds } from './gifts';
 
 function checkBequest(context, asset) {
@@ -13,11 +13,10 @@ function checkBequest(context, asset) {
   ];
   if (isAllocationComplete(asset.allocations)) return findings;
 
-  const total = sumShares(asset.allocations);
   const params = {
     asset: asset.name,
-    total: formatPercent(formatHundredths(total)),
-    remainder: formatPercent(formatHundredths(FULL_SHARE - total)),
+    total: formatAssignedPercent(asset.allocations),
+    remainder: formatUnassignedPercent(asset.allocations),
   };
   return [...findings, createFinding('allocation_incomplete', { fix, params })];
 }
@@ -37,8 +36,9 @@ function checkAsset(context, asset, isSelected) {
   if (!isSelected && !isAssigned) return [];
 
   const restriction = getHomesteadRestriction(asset, plan, currentDate);
-  if (restriction)
+  if (restriction) {
     return [createFinding('florida_homestead', { fix, params, variant: restriction })];
+  }
   if (isSelected) return checkBequest(context, asset);
   return [createFinding('asset_not_in_will', { fix: { stepId: 'gifts' }, params })];
 }

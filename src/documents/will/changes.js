@@ -36,7 +36,7 @@ function createPersonChange(key, person) {
 function listPersonChanges([previousPerson, person]) {
   const changes = listNameChanges(previousPerson.fullName, person.fullName);
   if (previousPerson.relationship === person.relationship) return changes;
-  return [...changes, createPersonChange('relationship', person)];
+  return [...changes, createChange('person.relationship', { name: getShortName(person) })];
 }
 
 function listFamilyChanges(previous, current) {

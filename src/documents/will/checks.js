@@ -1,7 +1,7 @@
-import { formatPercent, isAllocationComplete, sumShares } from '../../lib/allocations';
-import { formatHundredths } from '../../lib/hundredths';
+import { isAllocationComplete } from '../../lib/allocations';
 import { checkFiduciaries, checkPersonReferences, checkPrintedText } from '../shared/checks';
 import { createFinding } from '../shared/findings';
+import { formatAssignedPercent } from '../shared/shares';
 import { checkAssets } from './assetChecks';
 import { FAMILY_CHECKS } from './familyChecks';
 import { getPetCare, listBeneficiaryIds, listCashGifts } from './gifts';
@@ -10,7 +10,7 @@ function checkShares(context, shares, stepId) {
   const fix = { stepId };
   const findings = checkPersonReferences(context, listBeneficiaryIds(shares), fix);
   if (isAllocationComplete(shares)) return findings;
-  const params = { total: formatPercent(formatHundredths(sumShares(shares))) };
+  const params = { total: formatAssignedPercent(shares) };
   return [...findings, createFinding('residue_incomplete', { fix, params, variant: stepId })];
 }
 

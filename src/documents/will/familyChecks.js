@@ -37,8 +37,8 @@ function checkSpouse({ plan }) {
 
 function checkSpouseShare({ plan, answers }) {
   const spouse = isMarried(plan.profile) && getSpouse(plan);
-  if (!spouse || listBeneficiaryIds(answers.residuaryShares).every((id) => id === spouse.id))
-    return [];
+  const residuaryIds = listBeneficiaryIds(answers.residuaryShares);
+  if (!spouse || residuaryIds.every((id) => id === spouse.id)) return [];
   const { region } = plan.profile;
   const variant = STATE_RULES[region].hasCommunityProperty
     ? 'community_property'

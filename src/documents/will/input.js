@@ -1,7 +1,5 @@
-import { parseHundredths } from '../../lib/hundredths';
 import {
   comparePeople,
-  compareText,
   getAgeOfMajority,
   isMarried,
   listDeceasedChildren,
@@ -9,6 +7,7 @@ import {
   listLivingRelatives,
   listMinorChildren,
 } from '../shared/people';
+import { compareAssets, createSharesEncoder, trimText } from '../shared/snapshot';
 import {
   DEFAULT_LAPSE_RULE,
   getPetCare,
@@ -42,24 +41,17 @@ function buildGroups({ plan, answers, peopleById, currentDate }) {
   };
 }
 
-/**
- * Each person is stored once, in `people`, and referred to by index. A share is
- * `[personIndex, hundredths]`, of a percent or of a dollar. This keeps 500 assets with 100
- * allocations each under the record size limit.
- */
+/** Each person is stored once, in `people`, and referred to by index. */
 export function buildWillInput(context) {
   const { plan, answers } = context;
   const groups = buildGroups(context);
   const namedIds = new Set([...getRecipientIds(context), ...Object.values(groups).flat()]);
   const people = plan.beneficiaries.filter((person) => namedIds.has(person.id)).sort(comparePeople);
   const indexesById = new Map(people.map((person, index) => [person.id, index]));
-
-  const canReceive = (id) => indexesById.has(id) && !people[indexesById.get(id)].isDeceased;
-  const encodeShares = (shares = [], field = 'percent') =>
-    shares
-      .filter((share) => canReceive(share.beneficiaryId))
-      .map((share) => [indexesById.get(share.beneficiaryId), parseHundredths(share[field])])
-      .sort(([index, size], [otherIndex, otherSize]) => otherSize - size || index - otherIndex);
+  const livingIndexesById = new Map(
+    [...indexesById].filter(([, index]) => !people[index].isDeceased),
+  );
+  const encodeShares = createSharesEncoder(livingIndexesById);
   const petCare = getPetCare(answers);
 
   return {
@@ -72,23 +64,21 @@ export function buildWillInput(context) {
       Object.entries(groups).map(([name, ids]) => [name, ids.map((id) => indexesById.get(id))]),
     ),
     bequests: listBequests(context)
-      .sort(
-        (first, second) => compareText(first.name, second.name) || compareText(first.id, second.id),
-      )
+      .sort(compareAssets)
       .map((asset) => ({
         id: asset.id,
         name: asset.name,
         type: asset.type,
-        institution: asset.institution?.trim() || null,
+        institution: trimText(asset.institution),
         shares: encodeShares(asset.allocations),
       })),
     cashGifts: encodeShares(listCashGifts(answers), 'amount'),
-    petCare: canReceive(petCare?.caretakerId)
+    petCare: livingIndexesById.has(petCare?.caretakerId)
       ? { personIndex: indexesById.get(petCare.caretakerId), amount: petCare.amount }
       : null,
     residuaryShares: encodeShares(answers.residuaryShares),
     contingentShares: encodeShares(answers.contingentShares),
     lapseRule: answers.lapseRule ?? DEFAULT_LAPSE_RULE,
-    funeralWishes: answers.funeralWishes?.trim() || null,
+    funeralWishes: trimText(answers.funeralWishes),
   };
 }

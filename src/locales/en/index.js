@@ -16,8 +16,6 @@ export { default as monitoring } from './monitoring.json';
 export { default as outcomes } from './outcomes.json';
 export { default as paywall } from './paywall.json';
 export { default as people } from './people.json';
-export { default as poaChanges } from './poaChanges.json';
-export { default as poaFindings } from './poaFindings.json';
 export { default as poaOptions } from './poaOptions.json';
 export { default as poaQuestions } from './poaQuestions.json';
 export { default as profile } from './profile.json';

@@ -1,15 +1,11 @@
-import {
-  formatPercent,
-  FULL_SHARE,
-  isAllocationComplete,
-  sumShares,
-} from '../../../lib/allocations';
+import { formatPercent, isAllocationComplete } from '../../../lib/allocations';
 import { formatHundredths } from '../../../lib/hundredths';
 import { formatMoney } from '../../../lib/money';
 import { formatList } from '../../../lib/names';
 import { renderUnbreakable } from '../../layout/v1/page';
 import { renderFactTable, renderLines } from '../../layout/v1/tables';
 import { html } from '../../shared/html';
+import { formatUnassignedPercent } from '../../shared/shares';
 
 const ASSET_TYPE_LABELS = {
   real_estate: 'Real estate',
@@ -81,7 +77,7 @@ function describeAssetShares({ shares, disposition }, people) {
   const allocations = shares.map(([, hundredths]) => ({ percent: formatHundredths(hundredths) }));
   if (isAllocationComplete(allocations)) return assignment;
 
-  const remainder = formatPercent(formatHundredths(FULL_SHARE - sumShares(allocations)));
+  const remainder = formatUnassignedPercent(allocations);
   return `${assignment} The other ${remainder} ${disposition === 'bequest' ? 'passes with the rest of my estate' : 'is unassigned'}.`;
 }
 

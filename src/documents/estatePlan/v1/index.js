@@ -1,5 +1,3 @@
-import { STATE_NAMES } from '../../../constants/regions';
-import { formatLongDate } from '../../../lib/dates';
 import { formatMoney } from '../../../lib/money';
 import { SELF_HELP_NOTICE } from '../../layout/v1/guide';
 import { renderPage, renderTitle, renderUnbreakable } from '../../layout/v1/page';
@@ -9,7 +7,7 @@ import { getWillTerms } from '../../will/v1/terms';
 import { formatShares, renderAssets } from './assets';
 import { renderChecklist } from './checklist';
 import { describeWillAuthority, renderDocuments } from './documents';
-import { renderPeople } from './people';
+import { renderPeople, renderProfile } from './people';
 
 const TITLE = 'Estate Plan';
 const FOOTER = { label: 'Estate plan: private, and not a legal document', hasPageNumbers: true };
@@ -19,17 +17,6 @@ const DONATION_WISHES = {
   yes: 'I want to be a donor.',
   no: 'I do not want to be a donor.',
 };
-
-function renderProfile({ dob, region, maritalStatus }) {
-  return renderFactTable(
-    [
-      ['Date of birth', formatLongDate(dob)],
-      ['Residence', STATE_NAMES[region] ?? 'Outside the 50 states and DC'],
-      ['Marital status', maritalStatus.charAt(0).toUpperCase() + maritalStatus.slice(1)],
-    ],
-    html`<h2>About me</h2>`,
-  );
-}
 
 function renderOtherGifts({ people, cashGifts, petCareAmount, residuaryShares, contingentShares }) {
   return renderFactTable(

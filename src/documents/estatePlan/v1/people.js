@@ -1,7 +1,9 @@
+import { STATE_NAMES } from '../../../constants/regions';
 import { formatPhone } from '../../../lib/contacts';
 import { formatLongDate } from '../../../lib/dates';
 import { formatList } from '../../../lib/names';
 import { renderUnbreakable } from '../../layout/v1/page';
+import { describeRelationship } from '../../layout/v1/people';
 import { renderFactTable, renderLines } from '../../layout/v1/tables';
 import { html } from '../../shared/html';
 
@@ -20,9 +22,8 @@ function formatRoles(roles, { executor, guardian }) {
   return `Chosen as ${formatList(roles.map((role) => labels[role]))}.`;
 }
 
-function formatRelationship(relationship) {
-  if (relationship === 'other') return null;
-  return relationship === 'charity' ? 'An organization' : `My ${relationship}`;
+function capitalizeText(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 function formatContact({ isDeceased, phone, email }) {
@@ -35,6 +36,17 @@ function getSortRank({ roles }) {
   return roles.length > 0 ? 1 : 2;
 }
 
+export function renderProfile({ dob, region, maritalStatus }) {
+  return renderFactTable(
+    [
+      ['Date of birth', formatLongDate(dob)],
+      ['Residence', STATE_NAMES[region] ?? 'Outside the 50 states and DC'],
+      ['Marital status', capitalizeText(maritalStatus)],
+    ],
+    html`<h2>About me</h2>`,
+  );
+}
+
 export function renderPeople({ people }, terms) {
   const heading = html`<h2>People</h2>`;
   if (people.length === 0) return renderUnbreakable([heading, html`<p>I have listed no one.</p>`]);
@@ -43,7 +55,10 @@ export function renderPeople({ people }, terms) {
     (first, second) => getSortRank(first) - getSortRank(second),
   );
   const rows = sortedPeople.map((person) => [
-    renderLines([html`<b>${person.fullName}</b>`, formatRelationship(person.relationship)]),
+    renderLines([
+      html`<b>${person.fullName}</b>`,
+      capitalizeText(describeRelationship(person.relationship) ?? ''),
+    ]),
     renderLines([
       formatContact(person),
       person.dob && `Born ${formatLongDate(person.dob)}`,

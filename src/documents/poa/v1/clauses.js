@@ -1,4 +1,5 @@
-import { formatPhone } from '../../../lib/contacts';
+import { renderOrderedList, renderUnbreakable } from '../../layout/v1/page';
+import { formatPersonDetails } from '../../layout/v1/people';
 import { renderSignatureLine } from '../../layout/v1/signatures';
 import { html } from '../../shared/html';
 
@@ -6,14 +7,8 @@ export function listAgents({ agent, alternateAgent }) {
   return [agent, alternateAgent].filter(Boolean);
 }
 
-/** Renders "<b>Ana Ruiz</b> (my sibling; telephone …)" with the details that `agent` has. */
-export function renderAgent({ fullName, relationship, phone }) {
-  const details = [
-    relationship !== 'other' && `my ${relationship}`,
-    phone && `telephone ${formatPhone(phone)}`,
-  ].filter(Boolean);
-  const suffix = details.length > 0 ? ` (${details.join('; ')})` : '';
-  return html`<b>${fullName}</b>${suffix}`;
+export function renderAgent(agent) {
+  return html`<b>${agent.fullName}</b>${formatPersonDetails(agent)}`;
 }
 
 /** Renders `text` beside one line for initials per caption. */
@@ -56,11 +51,17 @@ export function buildConstructionSections({ state }) {
   ];
 }
 
-/** Renders a signature line for the agent, and one for the alternate, if any. */
-export function renderAgentSignatures(facts) {
+/** Renders numbered `statements` over a signature line for the agent and for any alternate. */
+export function renderAcceptanceBlock(facts, { heading, introduction, statements }) {
   const { agent, agentTitle } = facts;
-  return listAgents(facts).map((person) => {
+  const signatureLines = listAgents(facts).map((person) => {
     const role = person === agent ? agentTitle : `successor ${agentTitle}`;
     return renderSignatureLine(`Signature of ${person.fullName}, ${role}`);
   });
+  return renderUnbreakable([
+    html`<h2>${heading}</h2>`,
+    html`<p>${introduction}</p>`,
+    renderOrderedList(statements),
+    signatureLines,
+  ]);
 }

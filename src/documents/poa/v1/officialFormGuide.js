@@ -8,6 +8,10 @@ import { renderAgent } from './clauses';
 const TITLE = 'Official Form Guide';
 const FOOTER = { label: 'Official form guide: not a power of attorney', hasPageNumbers: true };
 
+export function formatPowerTitles(textsByPower, powers) {
+  return powers.map((power) => textsByPower[power].title).join('; ') || 'None';
+}
+
 function formatStart({ effectiveCondition, effectiveDate }) {
   if (effectiveCondition === 'on_date') return `On ${formatLongDate(effectiveDate)}`;
   return effectiveCondition === 'immediately' ? 'When I sign' : 'Only if I become incapacitated';

@@ -71,8 +71,9 @@ function formatAcceptanceStep({ agent, alternateAgent }) {
 }
 
 /**
- * `content` is `{witnessRule, initialsStep, hasHipaaPart, preparationSteps, afterwards}`. Only agents are
- * excluded by name: naming every relative would outdate a signed power whenever a person is added.
+ * `content` is `{witnessRule, initialsStep, hasHipaaPart, preparationSteps, afterwards}`.
+ * Only agents are excluded by name: naming every relative would outdate a signed power whenever a
+ * person is added.
  */
 export function buildPoaSigningGuide(facts, content) {
   const hasWitnesses = facts.witnessCount > 0;

@@ -1,6 +1,5 @@
-import { renderOrderedList, renderUnbreakable } from '../../layout/v1/page';
 import { TEXT_BLANK } from '../../layout/v1/signatures';
-import { renderAgentSignatures } from '../../poa/v1/clauses';
+import { renderAcceptanceBlock } from '../../poa/v1/clauses';
 import { html } from '../../shared/html';
 
 const LEGAL_ADVICE_STATEMENT =
@@ -50,15 +49,9 @@ const MICHIGAN_STATEMENTS = [
 export function renderAcceptance(facts) {
   const { region, legalName, title, agentTitle } = facts;
   const isMichigan = region === 'MI';
-  return renderUnbreakable([
-    html`<h2>
-        ${isMichigan ? 'Agent’s Acknowledgment and Acceptance' : 'Acceptance of Appointment'}
-      </h2>
-      <p>
-        I accept appointment as ${agentTitle} for ${legalName} under this ${title}, dated
-        ${TEXT_BLANK}. I acknowledge that whenever I act under it:
-      </p>`,
-    renderOrderedList(isMichigan ? MICHIGAN_STATEMENTS : STATEMENTS),
-    renderAgentSignatures(facts),
-  ]);
+  return renderAcceptanceBlock(facts, {
+    heading: isMichigan ? 'Agent’s Acknowledgment and Acceptance' : 'Acceptance of Appointment',
+    introduction: `I accept appointment as ${agentTitle} for ${legalName} under this ${title}, dated ${TEXT_BLANK}. I acknowledge that whenever I act under it:`,
+    statements: isMichigan ? MICHIGAN_STATEMENTS : STATEMENTS,
+  });
 }

@@ -1,4 +1,5 @@
 import { renderLines } from '../../layout/v1/tables';
+import { formatPowerTitles } from '../../poa/v1/officialFormGuide';
 import { GENERAL_POWER_TEXTS, listWithheldPowers } from './generalPowers';
 import { SPECIAL_POWER_TEXTS } from './specialPowers';
 
@@ -76,7 +77,6 @@ export function buildGuideContent(facts) {
       !isAcceptanceRequired &&
         !officialText &&
         `Ask ${agent.fullName} to sign the acceptance. That can be on a later day.`,
-
       `Keep the original where ${agent.fullName} can get it. Give your bank a copy now, and ask if it needs anything else.`,
       'Tell anyone named in an earlier financial power of attorney, in writing, that it is revoked.',
       STATE_REMINDERS[region],
@@ -84,12 +84,6 @@ export function buildGuideContent(facts) {
         'Before it is used to sell or mortgage real estate, it must be recorded where the property is.',
     ],
   };
-}
-
-function formatPowerTitles(powers) {
-  return powers.length > 0
-    ? powers.map((power) => GENERAL_POWER_TEXTS[power].title).join('; ')
-    : 'None';
 }
 
 export function buildOfficialFormContent(facts) {
@@ -105,8 +99,8 @@ export function buildOfficialFormContent(facts) {
           ? 'Yes: it continues if I become incapacitated'
           : 'No: it ends if I become incapacitated',
       ],
-      ['Powers to grant', formatPowerTitles(powers)],
-      ['Powers to leave out', formatPowerTitles(listWithheldPowers(facts))],
+      ['Powers to grant', formatPowerTitles(GENERAL_POWER_TEXTS, powers)],
+      ['Powers to leave out', formatPowerTitles(GENERAL_POWER_TEXTS, listWithheldPowers(facts))],
       ['Special powers to grant', specialGrants.length > 0 ? renderLines(specialGrants) : 'None'],
     ],
     notes: [

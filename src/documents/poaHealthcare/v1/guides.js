@@ -1,4 +1,5 @@
 import { formatLongDate } from '../../../lib/dates';
+import { formatPowerTitles } from '../../poa/v1/officialFormGuide';
 import { describeDonationChoice, describeTreatmentChoice } from './endOfLife';
 import { HEALTHCARE_POWER_TEXTS, listWithheldPowers } from './powers';
 
@@ -87,18 +88,17 @@ export function buildGuideContent({ region, effectiveCondition }) {
   };
 }
 
-function formatPowerTitles(powers) {
-  return powers.map((power) => HEALTHCARE_POWER_TEXTS[power].title).join('; ') || 'None';
-}
-
 export function buildOfficialFormContent(facts) {
   const { region, dob, powers, lifeSupport, artificialNutrition, organDonation, agentTitle } =
     facts;
   return {
     answerRows: [
       ['Your date of birth', formatLongDate(dob)],
-      ['Powers to grant', formatPowerTitles(powers)],
-      ['Powers to list as limits', formatPowerTitles(listWithheldPowers(facts))],
+      ['Powers to grant', formatPowerTitles(HEALTHCARE_POWER_TEXTS, powers)],
+      [
+        'Powers to list as limits',
+        formatPowerTitles(HEALTHCARE_POWER_TEXTS, listWithheldPowers(facts)),
+      ],
       ['Life support', describeTreatmentChoice(lifeSupport, 'life support', agentTitle).summary],
       [
         'Tube feeding',

@@ -2,14 +2,15 @@ import { renderArticles } from '../../layout/v1/articles';
 import { renderTitle } from '../../layout/v1/page';
 import { createPoaTemplate } from '../../poa/v1/template';
 import { html } from '../../shared/html';
+import { renderAcceptance } from './acceptance';
 import { buildGeneralProvisionsArticle, buildInstructionsArticle } from './administration';
 import { buildAppointmentArticle, buildEffectivenessArticle } from './appointment';
-import { renderAcceptance, renderStateStatements } from './attachments';
 import { buildDonationArticle, buildLifeSupportArticle } from './endOfLife';
 import { buildSignatureArticle, renderClosing, renderNotarization } from './execution';
 import { buildGuideContent, buildOfficialFormContent } from './guides';
 import { buildPowersArticle } from './powers';
 import { getHealthcareRules } from './rules';
+import { renderStateStatements } from './stateStatements';
 
 const FULL_HIPAA_SCOPE = {
   information:

@@ -1,14 +1,9 @@
-import {
-  formatPercent,
-  FULL_SHARE,
-  isAllocationComplete,
-  sumShares,
-} from '../../../lib/allocations';
-import { formatHundredths } from '../../../lib/hundredths';
+import { isAllocationComplete } from '../../../lib/allocations';
 import { formatMoney } from '../../../lib/money';
 import { formatStateName } from '../../layout/v1/jurisdictions';
+import { describePerson } from '../../layout/v1/people';
+import { formatUnassignedPercent } from '../../shared/shares';
 import {
-  describePerson,
   describeShare,
   describeWholeGift,
   endSentence,
@@ -40,13 +35,12 @@ function buildBequestSection(bequest, terms) {
   if (isAllocationComplete(shares)) {
     return { title, ...describeWholeGift(`I give all of my interest in ${asset}`, shares) };
   }
-  const remainder = formatPercent(formatHundredths(FULL_SHARE - sumShares(shares)));
   return {
     title,
     text: `I give my interest in ${asset} as follows:`,
     items: punctuateItems([
       ...shares.map(describeShare),
-      `the remaining ${remainder} as part of my residuary estate`,
+      `the remaining ${formatUnassignedPercent(shares)} as part of my residuary estate`,
     ]),
     isUnbreakable: true,
   };

@@ -1,5 +1,6 @@
 import { formatList } from '../../../lib/names';
-import { describePerson, endSentence, formatNames, formatTitleCase } from './phrases';
+import { describePerson } from '../../layout/v1/people';
+import { endSentence, formatNames, formatTitleCase } from './phrases';
 
 function buildMarriageSection({ spouses: [spouse], partners, terms, stateClauses }) {
   if (!spouse) {

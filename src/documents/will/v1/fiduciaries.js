@@ -1,4 +1,5 @@
-import { describePerson, formatTitleCase, punctuateItems } from './phrases';
+import { describePerson } from '../../layout/v1/people';
+import { formatTitleCase, punctuateItems } from './phrases';
 
 function buildAlternateSection([primary, alternate], office) {
   return (

@@ -1,14 +1,9 @@
 import { formatPercent, FULL_SHARE, sumShares } from '../../../lib/allocations';
 import { formatList } from '../../../lib/names';
+import { describePerson } from '../../layout/v1/people';
 
 export function formatTitleCase(text) {
   return text.replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
-}
-
-/** Returns "Ana Ruiz (my sibling)". The parenthesis needs no closing comma in a sentence. */
-export function describePerson({ fullName, relationship }) {
-  if (relationship === 'other') return fullName;
-  return `${fullName} (${relationship === 'charity' ? 'an organization' : `my ${relationship}`})`;
 }
 
 /** Separates with semicolons when a name holds a comma, so that "Jr." is not read as a person. */

@@ -1,7 +1,4 @@
-import { renderOrderedList, renderUnbreakable } from '../../layout/v1/page';
-import { renderField, renderSignatureLine } from '../../layout/v1/signatures';
-import { renderAgentSignatures } from '../../poa/v1/clauses';
-import { html } from '../../shared/html';
+import { renderAcceptanceBlock } from '../../poa/v1/clauses';
 
 const ACCEPTANCE_STATEMENTS = [
   'I must act in good faith, and follow this document and the principal’s other known wishes or, where they are unknown, the principal’s best interest.',
@@ -23,52 +20,14 @@ const MICHIGAN_ACCEPTANCE_STATEMENTS = [
   'A patient admitted to a health facility or agency has the rights listed in section 20201 of the Public Health Code, 1978 PA 368, MCL 333.20201.',
 ];
 
-const STATE_STATEMENTS = {
-  CA: ({ legalName }) => [
-    {
-      heading: 'Additional Statement of One Witness',
-      text: `I also declare under penalty of perjury under the laws of California that I am not related to ${legalName} by blood, marriage or adoption and that, to the best of my knowledge, no existing will and no rule of law entitles me to any part of that person’s estate at death.`,
-      signer: 'either witness',
-    },
-    {
-      heading: 'Only for a Patient in a Skilled Nursing Facility',
-      text: `I declare under penalty of perjury under the laws of California that the State Department of Aging has designated me as a patient advocate or ombudsman, and that I witness this directive of ${legalName} in that role, as Probate Code § 4675 requires.`,
-      signer: 'patient advocate or ombudsman',
-    },
-  ],
-  VT: ({ legalName }) => [
-    {
-      heading: 'Only for a Person In or Entering a Hospital or Care Facility',
-      text: `I am an ombudsman, a member of the clergy, a Vermont attorney or another person whom 18 V.S.A. § 9703 authorizes to make this statement. I have explained the nature and effect of this advance directive to ${legalName}, who appeared to understand it and to be free of duress and undue influence.`,
-      signer: 'person who explained the directive',
-    },
-  ],
-};
-
-export function renderStateStatements(facts) {
-  const statements = STATE_STATEMENTS[facts.region]?.(facts) ?? [];
-  return statements.map(({ heading, text, signer }) =>
-    renderUnbreakable([
-      html`<h2>${heading}</h2>
-        <p>${text}</p>`,
-      renderSignatureLine(`Signature of ${signer}`),
-      renderField('Printed name and address'),
-    ]),
-  );
-}
-
 /** Prints nothing unless the state requires it: Connecticut forbids the representative to sign. */
 export function renderAcceptance(facts) {
   const { isAcceptanceRequired, region, legalName, title, agentTitle } = facts;
   if (!isAcceptanceRequired) return null;
   const isMichigan = region === 'MI';
-  return renderUnbreakable([
-    html`<h2>Acceptance of Appointment</h2>
-      <p>
-        I have received a copy of this ${title}, and I accept appointment as ${agentTitle} for
-        ${legalName}, the ${isMichigan ? 'patient' : 'principal'}. I understand and agree that:
-      </p>`,
-    renderOrderedList(isMichigan ? MICHIGAN_ACCEPTANCE_STATEMENTS : ACCEPTANCE_STATEMENTS),
-    renderAgentSignatures(facts),
-  ]);
+  return renderAcceptanceBlock(facts, {
+    heading: 'Acceptance of Appointment',
+    introduction: `I have received a copy of this ${title}, and I accept appointment as ${agentTitle} for ${legalName}, the ${isMichigan ? 'patient' : 'principal'}. I understand and agree that:`,
+    statements: isMichigan ? MICHIGAN_ACCEPTANCE_STATEMENTS : ACCEPTANCE_STATEMENTS,
+  });
 }

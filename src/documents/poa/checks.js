@@ -1,8 +1,10 @@
 import { STATE_NAMES } from '../../constants/regions';
 import { checkFiduciaries, checkPrintedText } from '../shared/checks';
 import { createFinding } from '../shared/findings';
+import { checkIdentities } from '../shared/namesakes';
 import { getAgeOfMajority, isMinor } from '../shared/people';
 import { CHOICES_BY_TYPE } from './choices';
+import { listAppointedPeople } from './input';
 import { listRestrictions } from './restrictions';
 
 // Every other answer has a step of its own name.
@@ -54,6 +56,7 @@ function checkPlannerAge({ plan, currentDate }) {
 export function validatePoa(type, context, requiredFields) {
   return [
     ...checkFiduciaries(context, 'agent'),
+    ...checkIdentities(listAppointedPeople(context), context.plan),
     ...checkRequiredAnswers(type, context, requiredFields),
     ...checkRestrictions(type, context),
     ...checkPrintedText(context.answers.instructions, getFix('instructions')),

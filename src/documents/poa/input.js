@@ -1,3 +1,5 @@
+import { indexById } from '../../lib/collections';
+import { identifyPeople } from '../shared/namesakes';
 import { trimText } from '../shared/snapshot';
 import { CHOICES_BY_TYPE, EFFECTIVE_CONDITIONS } from './choices';
 
@@ -10,26 +12,25 @@ export function normalizeChoice(values, value) {
   return values.includes(value) ? value : null;
 }
 
-export function selectAgentFields({ id, fullName, relationship }) {
-  return { id, fullName, relationship };
+/** Returns the living people whom the answers name as agent or alternate. */
+export function listAppointedPeople({ answers, peopleById }) {
+  return [answers.agentId, answers.alternateAgentId]
+    .map((id) => peopleById.get(id))
+    .filter((person) => person && !person.isDeceased);
 }
 
-function findLivingPerson(peopleById, id) {
-  const person = peopleById.get(id);
-  return person && !person.isDeceased ? person : null;
-}
-
-/** Returns the facts that both powers print. `selectFields(person)` selects an agent's fields. */
-export function buildPoaInput(type, { plan, answers, peopleById }, selectFields) {
-  const agent = findLivingPerson(peopleById, answers.agentId);
-  const alternateAgent = findLivingPerson(peopleById, answers.alternateAgentId);
+/** Returns the facts that both powers print. */
+export function buildPoaInput(type, context) {
+  const { plan, answers } = context;
+  const agentsById = indexById(identifyPeople(listAppointedPeople(context), plan));
+  const agent = agentsById.get(answers.agentId) ?? null;
+  const alternateAgent = agentsById.get(answers.alternateAgentId) ?? null;
   const effectiveCondition = normalizeChoice(EFFECTIVE_CONDITIONS, answers.effectiveCondition);
   return {
     legalName: plan.profile.legalName,
     region: plan.profile.region,
-    agent: agent ? selectFields(agent) : null,
-    alternateAgent:
-      alternateAgent && alternateAgent !== agent ? selectFields(alternateAgent) : null,
+    agent,
+    alternateAgent: alternateAgent === agent ? null : alternateAgent,
     powers: normalizeSelection(CHOICES_BY_TYPE[type].powers, answers.powers),
     effectiveCondition,
     effectiveDate: (effectiveCondition === 'on_date' && answers.effectiveDate) || null,

@@ -1,13 +1,13 @@
 import { listPoaChanges } from '../poa/changes';
 import { validatePoa } from '../poa/checks';
 import { SPECIAL_POWERS } from '../poa/choices';
-import { buildPoaInput, normalizeSelection, selectAgentFields } from '../poa/input';
+import { buildPoaInput, normalizeSelection } from '../poa/input';
 import { financialTemplateV1 } from './v1';
 
 function buildInput(context) {
   const { specialPowers, durable = true } = context.answers;
   return {
-    ...buildPoaInput('poa_financial', context, selectAgentFields),
+    ...buildPoaInput('poa_financial', context),
     specialPowers: normalizeSelection(SPECIAL_POWERS, specialPowers),
     durable,
   };

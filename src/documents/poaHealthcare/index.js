@@ -1,21 +1,24 @@
 import { listPoaChanges } from '../poa/changes';
 import { validatePoa } from '../poa/checks';
 import { ORGAN_DONATION_CHOICES, TREATMENT_CHOICES } from '../poa/choices';
-import { buildPoaInput, normalizeChoice, selectAgentFields } from '../poa/input';
+import { buildPoaInput, normalizeChoice } from '../poa/input';
 import { healthcareTemplateV1 } from './v1';
 
 const INITIALED_FIELDS = ['lifeSupport', 'artificialNutrition', 'organDonation'];
 
 // A hospital must be able to reach the agent. A financial power may be recorded publicly, so it
 // prints no phone number.
-function selectAgentFieldsWithPhone(person) {
-  return { ...selectAgentFields(person), phone: person.phone ?? null };
+function addPhone(agent, { peopleById }) {
+  return agent && { ...agent, phone: peopleById.get(agent.id).phone ?? null };
 }
 
 function buildInput(context) {
   const { plan, answers } = context;
+  const input = buildPoaInput('poa_healthcare', context);
   return {
-    ...buildPoaInput('poa_healthcare', context, selectAgentFieldsWithPhone),
+    ...input,
+    agent: addPhone(input.agent, context),
+    alternateAgent: addPhone(input.alternateAgent, context),
     dob: plan.profile.dob,
     lifeSupport: normalizeChoice(TREATMENT_CHOICES, answers.lifeSupport),
     artificialNutrition: normalizeChoice(TREATMENT_CHOICES, answers.artificialNutrition),

@@ -6,6 +6,7 @@ const BLOCKING_CODES = new Set([
   'fiduciary_minor',
   'fiduciary_missing',
   'marital_status_conflict',
+  'name_ambiguous',
   'option_not_allowed',
   'person_deceased',
   'person_deleted',

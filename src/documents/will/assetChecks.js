@@ -1,9 +1,10 @@
 import { isAllocationComplete } from '../../lib/allocations';
 import { checkPersonReferences, checkPrintedText } from '../shared/checks';
 import { createFinding } from '../shared/findings';
+import { indexNamesakes } from '../shared/namesakes';
 import { formatShortNames } from '../shared/people';
 import { formatAssignedPercent, formatUnassignedPercent } from '../shared/shares';
-import { getHomesteadRestriction, listAssets, listBeneficiaryIds } from './gifts';
+import { getHomesteadRestriction, listAssets, listBeneficiaryIds, listBequests } from './gifts';
 
 function checkBequest(context, asset) {
   const fix = { assetId: asset.id };
@@ -43,9 +44,36 @@ function checkAsset(context, asset, isSelected) {
   return [createFinding('asset_not_in_will', { fix: { stepId: 'gifts' }, params })];
 }
 
+function summarizeAllocations({ allocations }) {
+  return allocations
+    .map((share) => `${share.beneficiaryId} ${Number(share.percent)}`)
+    .sort()
+    .join();
+}
+
+/** Checks that no two bequests with the same printed description have different shares. */
+function checkBequestNames(context) {
+  const bequests = listBequests(context);
+  const listNamesakes = indexNamesakes(bequests, ({ type, name, institution }) =>
+    [type, name, institution].join('|'),
+  );
+  const bequest = bequests.find((candidate) => {
+    const [namesake] = listNamesakes(candidate);
+    return namesake && summarizeAllocations(namesake) !== summarizeAllocations(candidate);
+  });
+  if (!bequest) return [];
+  const params = { asset: bequest.name };
+  return [
+    createFinding('name_ambiguous', { variant: 'asset', params, fix: { assetId: bequest.id } }),
+  ];
+}
+
 export function checkAssets(context) {
   const selectedIds = new Set(context.answers.bequestAssetIds);
-  return listAssets(context).flatMap((asset) =>
-    checkAsset(context, asset, selectedIds.has(asset.id)),
-  );
+  return [
+    ...checkBequestNames(context),
+    ...listAssets(context).flatMap((asset) =>
+      checkAsset(context, asset, selectedIds.has(asset.id)),
+    ),
+  ];
 }

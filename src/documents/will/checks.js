@@ -1,10 +1,12 @@
 import { isAllocationComplete } from '../../lib/allocations';
 import { checkFiduciaries, checkPersonReferences, checkPrintedText } from '../shared/checks';
 import { createFinding } from '../shared/findings';
+import { checkIdentities } from '../shared/namesakes';
 import { formatAssignedPercent } from '../shared/shares';
 import { checkAssets } from './assetChecks';
 import { FAMILY_CHECKS } from './familyChecks';
 import { getPetCare, listBeneficiaryIds, listCashGifts } from './gifts';
+import { listNamedPeople } from './input';
 
 function checkShares(context, shares, stepId) {
   const fix = { stepId };
@@ -28,7 +30,7 @@ function checkResidue(context) {
 }
 
 export function validateWill(context) {
-  const { answers } = context;
+  const { plan, answers } = context;
   const petCare = getPetCare(answers);
   return [
     ...checkResidue(context),
@@ -38,6 +40,7 @@ export function validateWill(context) {
       stepId: 'gifts',
     }),
     ...checkPersonReferences(context, petCare ? [petCare.caretakerId] : [], { stepId: 'pets' }),
+    ...checkIdentities(listNamedPeople(context), plan),
     ...checkPrintedText(answers.funeralWishes, { stepId: 'wishes' }),
     ...checkAssets(context),
   ];

@@ -1,3 +1,4 @@
+import { identifyPeople } from '../shared/namesakes';
 import {
   comparePeople,
   getAgeOfMajority,
@@ -41,12 +42,18 @@ function buildGroups({ plan, answers, peopleById, currentDate }) {
   };
 }
 
+/** Returns everyone whose name the will prints. */
+export function listNamedPeople(context) {
+  const groupIds = Object.values(buildGroups(context)).flat();
+  const namedIds = new Set([...getRecipientIds(context), ...groupIds]);
+  return context.plan.beneficiaries.filter((person) => namedIds.has(person.id)).sort(comparePeople);
+}
+
 /** Each person is stored once, in `people`, and referred to by index. */
 export function buildWillInput(context) {
   const { plan, answers } = context;
   const groups = buildGroups(context);
-  const namedIds = new Set([...getRecipientIds(context), ...Object.values(groups).flat()]);
-  const people = plan.beneficiaries.filter((person) => namedIds.has(person.id)).sort(comparePeople);
+  const people = listNamedPeople(context);
   const indexesById = new Map(people.map((person, index) => [person.id, index]));
   const livingIndexesById = new Map(
     [...indexesById].filter(([, index]) => !people[index].isDeceased),
@@ -59,7 +66,7 @@ export function buildWillInput(context) {
     region: plan.profile.region,
     isMarried: isMarried(plan.profile),
     ageOfMajority: getAgeOfMajority(plan.profile.region),
-    people: people.map(({ id, fullName, relationship }) => ({ id, fullName, relationship })),
+    people: identifyPeople(people, plan),
     groups: Object.fromEntries(
       Object.entries(groups).map(([name, ids]) => [name, ids.map((id) => indexesById.get(id))]),
     ),

@@ -72,7 +72,10 @@ function buildHouseholdPlan({ region, maritalStatus, childDob, assets, answers }
   const plan = buildPlan({
     profile: buildProfile({ region, maritalStatus }),
     beneficiaries,
-    assets: assets.map((fields, index) => ({ ...buildAsset({ id: String(index) }), ...fields })),
+    assets: assets.map((fields, index) => ({
+      ...buildAsset({ id: String(index), name: `Lot ${index}` }),
+      ...fields,
+    })),
     documents: [{ id: 'will', type: 'will', answers }],
   });
   const excludedBeneficiaryIds = listChildrenWithoutGift(plan, CURRENT_DATE).map(

@@ -7,9 +7,10 @@ export function describeRelationship(relationship) {
 }
 
 /** Returns the parenthesis that follows a name, with its leading space, or '' without details. */
-export function formatPersonDetails({ relationship, phone }) {
+export function formatPersonDetails({ relationship, birthYear, phone }) {
   const details = [
     describeRelationship(relationship),
+    birthYear && `born in ${birthYear}`,
     phone && `telephone ${formatPhone(phone)}`,
   ].filter(Boolean);
   return details.length > 0 ? ` (${details.join('; ')})` : '';

@@ -11,13 +11,10 @@ export function renderAgent(agent) {
   return html`<b>${agent.fullName}</b>${formatPersonDetails(agent)}`;
 }
 
-/** Renders `text` beside one line for initials per caption. */
-export function renderInitialedText(text, captions = ['My initials']) {
-  const fields = captions.map(
-    (caption) => html`<div class="initials"><div class="caption">${caption}</div></div>`,
-  );
+/** Renders `text` beside a line for the principal's initials. */
+export function renderInitialedText(text) {
   return html`<div class="initialed unbreakable">
-    ${fields}
+    <div class="initials"><div class="caption">My initials</div></div>
     <p>${text}</p>
   </div>`;
 }
@@ -34,7 +31,7 @@ export function renderStatutoryDurability({ agentTitle }) {
 export function buildDivorceSection({ agentTitle }) {
   return {
     title: 'Divorce or separation',
-    text: `If my ${agentTitle} is my spouse or registered partner, that person’s authority ends when, after I sign this document, either of us files an action for divorce, dissolution, annulment or legal separation.`,
+    text: `If my ${agentTitle} is my spouse or registered partner, that person’s authority ends when, after I sign this document, either of us files an action for divorce, dissolution, annulment or legal separation, or a court grants one in an action already pending.`,
   };
 }
 
@@ -46,7 +43,7 @@ export function buildConstructionSections({ state }) {
     },
     {
       title: 'Severability',
-      text: 'If any part of this document is invalid or cannot be carried out, the rest remains in effect. Headings are for convenience only.',
+      text: 'If any part of this document is invalid or cannot be carried out, the rest remains in effect. Headings are only for convenience, and any blank space at the foot of a page is intentional.',
     },
   ];
 }

@@ -26,7 +26,7 @@ export function renderSignatures({ legalName, witnesses, witnessCount }, witness
 
 /** Names the form of appearance and of identification, which Fla. Stat. § 117.05 demands. */
 export function formatAcknowledgment({ legalName, title }) {
-  return `On ${DATE_BLANK}, ${legalName} appeared before me by means of physical presence, and is [\u2003] personally known to me or [\u2003] produced ${TEXT_BLANK} as identification. That person signed this ${title} in my presence and acknowledged executing it voluntarily, as a free act and deed, for the purposes stated in it.`;
+  return `On ${DATE_BLANK}, ${legalName} appeared before me by means of physical presence, and is ☐ personally known to me or ☐ produced ${TEXT_BLANK} as identification. That person signed this ${title} in my presence and acknowledged executing it voluntarily, as a free act and deed, for the purposes stated in it.`;
 }
 
 export function renderNotaryCertificate({ region, notary }, certificate) {

@@ -1,5 +1,6 @@
 import { formatList } from '../../../lib/names';
 import { renderPage, renderTitle, renderUnbreakable } from '../../layout/v1/page';
+import { describePerson } from '../../layout/v1/people';
 import { renderSignatureLine } from '../../layout/v1/signatures';
 import { html } from '../../shared/html';
 import { listAgents } from './clauses';
@@ -12,10 +13,7 @@ const TITLE = 'HIPAA Authorization';
  */
 export function renderHipaaPart(facts, { information, purpose }) {
   const { legalName, title } = facts;
-  const recipients = formatList(
-    listAgents(facts).map((agent) => agent.fullName),
-    'or',
-  );
+  const recipients = formatList(listAgents(facts).map(describePerson), 'or');
   const paragraphs = Object.entries({
     'Who may disclose': `I, ${legalName}, authorize every physician, hospital, pharmacy, health plan and other covered entity that treats me or pays for my care, at any time, to disclose the information described below, under 45 C.F.R. § 164.508.`,
     'Who may receive': `The information may be given to ${recipients}, whom I have named in my ${title}.`,

@@ -41,7 +41,7 @@ function listPreparationSteps({ state, officialText, notary }, agentNames) {
       ? `Fill in the form for ${state}, using the official form guide, and read every notice on it. Sign that form, not these pages.`
       : 'Print every page on one side of the paper and read it through. To change anything, print a new copy.',
     notary !== 'none' &&
-      `Choose a notary who isn’t ${formatList(agentNames, 'or')}, isn’t related to you or anyone you appoint, and isn’t your heir or caregiver.`,
+      `Choose a notary in ${state} who isn’t ${formatList(agentNames, 'or')}, isn’t related to you or anyone you appoint, and isn’t your heir, creditor or caregiver.`,
   ];
 }
 

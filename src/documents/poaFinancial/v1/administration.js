@@ -1,5 +1,11 @@
 import { buildConstructionSections, buildDivorceSection } from '../../poa/v1/clauses';
 
+// These acts borrow only parts of the uniform act, so the document says which one applies.
+const GOVERNING_ACTS = {
+  MD: 'the Maryland General and Limited Power of Attorney Act',
+  TX: 'the Texas Durable Power of Attorney Act',
+};
+
 export function buildInstructionsArticle({ instructions, agentTitle }) {
   const section = {
     title: 'My instructions',
@@ -120,6 +126,10 @@ export function buildGeneralProvisionsArticle(facts) {
       {
         title: 'Nomination',
         text: `I intend this document to make a court appointment unnecessary. If a court nevertheless appoints a ${office}, I nominate my ${agentTitle}.`,
+      },
+      GOVERNING_ACTS[region] && {
+        title: 'Governing act',
+        text: `I make this power of attorney under ${GOVERNING_ACTS[region]}.`,
       },
       ...buildConstructionSections(facts),
       // Several states record an instrument only if it names its preparer.

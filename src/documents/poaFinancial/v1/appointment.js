@@ -15,8 +15,8 @@ export function buildAppointmentArticle({ legalName, state, agent, alternateAgen
       },
       alternateAgent && {
         title: 'Successor',
-        text: html`If ${agent.fullName} dies, resigns, declines to serve, becomes incapacitated or
-        for any other reason ceases to have authority, I appoint ${renderAgent(alternateAgent)} as
+        text: html`If that person dies, resigns, declines to serve, becomes incapacitated or for any
+        other reason ceases to have authority, I appoint ${renderAgent(alternateAgent)} as
         successor, with the same powers and duties. “My ${agentTitle}” means whichever of them is
         serving. Anyone may rely on the successor’s sworn statement that one of those events has
         occurred. A successor need not review the acts of a predecessor.`,

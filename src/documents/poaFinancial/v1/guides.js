@@ -10,9 +10,7 @@ const FACILITY_AGENT_STEP =
   'Check that no one you appoint owns, runs or works at a care facility where you live, unless they are your spouse or next of kin.';
 
 const STATE_STEPS = {
-  AZ: [
-    'You and the witness will both take the notary’s oath. The witness must also initial each special power, if any.',
-  ],
+  AZ: ['You and the witness will both take the notary’s oath.'],
   FL: ['Arrange to sign in person, not by video.'],
   NH: ['Sign on paper. New Hampshire doesn’t accept electronic signatures on this form.'],
   NV: [
@@ -25,8 +23,14 @@ const STATE_STEPS = {
   UT: [FACILITY_AGENT_STEP],
 };
 
+const STATUTORY_FORM_REMINDER =
+  'Your state also has an optional form of its own, and a bank may be free to insist on that one.';
+
 const STATE_REMINDERS = {
+  GA: STATUTORY_FORM_REMINDER,
   KS: 'If you’re married and want your agent to be able to sell or mortgage your home, ask an attorney: Kansas requires added wording and your spouse’s consent.',
+  MD: STATUTORY_FORM_REMINDER,
+  MN: STATUTORY_FORM_REMINDER,
   SC: 'Record it with your county’s register of deeds. Once you’re incapacitated, your agent can’t act until it’s recorded.',
 };
 

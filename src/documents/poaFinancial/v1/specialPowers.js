@@ -47,15 +47,13 @@ export const SPECIAL_POWER_TEXTS = {
   },
 };
 
-function buildGrantSection({ region, agentTitle, specialPowers }) {
-  // An earlier Ariz. Rev. Stat. § 14-5506 had the witness initial too; its repeal is unconfirmed.
-  const captions = region === 'AZ' ? ['My initials', 'Witness'] : ['My initials'];
+function buildGrantSection({ agentTitle, specialPowers }) {
   return {
     title: 'Special powers granted',
     text: `These powers can reduce my property or change who receives it when I die. I expressly grant each one that I have initialed, and no other.`,
     content: specialPowers
       .flatMap((power) => SPECIAL_POWER_TEXTS[power].grants)
-      .map((grant) => renderInitialedText(`My ${agentTitle} may ${grant}.`, captions)),
+      .map((grant) => renderInitialedText(`My ${agentTitle} may ${grant}.`)),
   };
 }
 

@@ -15,8 +15,8 @@ const STATUTORY_STARTS = {
   MA: 'The authority of my health care agent becomes effective if it is determined under section 6 of chapter 201D of the General Laws that I lack capacity to make or communicate health care decisions.',
   MI: 'The authority conferred by this designation is exercisable only when I am unable to participate in medical or mental health treatment decisions.',
   WV: html`<b
-    >THIS MEDICAL POWER OF ATTORNEY BECOMES EFFECTIVE ONLY UPON MY INCAPACITY TO GIVE, WITHHOLD OR
-    WITHDRAW INFORMED CONSENT TO MY OWN MEDICAL CARE.</b
+    >THIS MEDICAL POWER OF ATTORNEY SHALL BECOME EFFECTIVE ONLY UPON MY INCAPACITY TO GIVE, WITHHOLD
+    OR WITHDRAW INFORMED CONSENT TO MY OWN MEDICAL CARE.</b
   >`,
 };
 
@@ -40,8 +40,8 @@ export function buildAppointmentArticle(facts) {
       },
       alternateAgent && {
         title: 'Alternate',
-        text: html`If ${agent.fullName} is not willing, able, eligible or reasonably available to
-        act, or ceases to have authority, I appoint ${renderAgent(alternateAgent)} as alternate and
+        text: html`If that person is not willing, able, eligible or reasonably available to act, or
+        ceases to have authority, I appoint ${renderAgent(alternateAgent)} as alternate and
         successor, with the same powers and duties. “My ${agentTitle}” means whichever of them is
         serving.`,
       },

@@ -10,6 +10,7 @@ import { getAgeOfMajority } from '../../shared/people';
 
 const PERJURY_CLAUSES = {
   CA: ' under penalty of perjury under the laws of California',
+  HI: ' under penalty of false swearing, pursuant to section 710-1062 of the Hawaii Revised Statutes,',
   MS: ' under penalty of perjury, pursuant to Section 97-9-61 of the Mississippi Code of 1972,',
   WY: ' under penalty of perjury under the laws of Wyoming',
 };

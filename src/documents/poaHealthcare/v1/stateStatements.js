@@ -18,7 +18,7 @@ const STATE_STATEMENTS = {
   VT: ({ legalName }) => [
     {
       heading: 'Only for a Person In or Entering a Hospital or Care Facility',
-      text: `I am an ombudsman, a member of the clergy, a Vermont attorney or another person whom 18 V.S.A. § 9703 authorizes to make this statement. I have explained the nature and effect of this advance directive to ${legalName}, who appeared to understand it and to be free of duress and undue influence.`,
+      text: `I am an ombudsman, a member of the clergy, a Vermont attorney or another person whom 18 V.S.A. § 9703 authorizes to make this statement. I have explained the nature and effect of this advance directive to ${legalName}, who appeared to understand it and to sign it willingly and voluntarily, free of duress and undue influence.`,
       signer: 'person who explained the directive',
     },
   ],

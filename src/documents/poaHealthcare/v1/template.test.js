@@ -70,6 +70,7 @@ it.each([
   ['CA', 'Signature of either witness'],
   ['CA', 'Signature of patient advocate or ombudsman'],
   ['DC', 'shall not be affected by my subsequent incapacity'],
+  ['HI', 'under penalty of false swearing'],
   ['ID', 'born on May 17, 1986'],
   ['ID', 'My mailing address and telephone number'],
   ['MA', 'determined under section 6 of chapter 201D'],
@@ -85,7 +86,7 @@ it.each([
   ['OK', 'an advance directive for health care under 63 O.S. § 3101.4'],
   ['TN', 'Tennessee Health Care Decisions Act'],
   ['VT', 'I have explained the nature and effect of this advance directive'],
-  ['WV', 'EFFECTIVE ONLY UPON MY INCAPACITY'],
+  ['WV', 'SHALL BECOME EFFECTIVE ONLY UPON MY INCAPACITY'],
   ['WV', 'signed and acknowledged it in the presence of the principal and me'],
   ['WY', 'under penalty of perjury under the laws of Wyoming'],
 ])('prints the clause that %s needs: %j', (region, clause) => {

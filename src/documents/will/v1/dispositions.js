@@ -63,14 +63,14 @@ function buildCashSection({ cashGifts, terms }) {
 function buildPetSection({ petCare: { person, amount }, terms }) {
   const moneyTerms =
     amount &&
-    `If ${person.fullName} accepts the animals, I also give ${person.fullName}
-      ${formatMoney(amount)}, which I ask, but do not require, to be used for their care. Otherwise,
-      or if I then own no animal, that sum remains in my residuary estate.`;
+    `If the caretaker accepts the animals, I also give the caretaker ${formatMoney(amount)}, and I ask,
+      but do not require, that it be used for their care. Otherwise, or if I then own no animal, that
+      sum remains in my residuary estate.`;
   return {
     id: 'pets',
     title: 'Pets',
-    text: `${endSentence(`I give the pets that I own at my death to ${describePerson(person)}`)}
-      ${moneyTerms ?? ''} If ${person.fullName} does not survive me or does not accept the animals,
+    text: `I give the pets that I own at my death to ${describePerson(person)}, as their caretaker.
+      ${moneyTerms ?? ''} If the caretaker does not survive me or does not accept the animals,
       my ${terms.executor} may place them in a suitable home at the expense of my estate.`,
   };
 }
@@ -105,7 +105,7 @@ export function buildGiftsArticle(will) {
 function buildContingentSection({ residuaryShares, contingentShares }) {
   const describeCondition = (getReference) =>
     residuaryShares.length === 1
-      ? `If ${residuaryShares[0].person.fullName} does not survive me by 30 days, or takes nothing
+      ? `If ${describePerson(residuaryShares[0].person)} does not survive me by 30 days, or takes nothing
         under ${getReference('residue')} for any other reason,`
       : `If no one takes under ${getReference('residue')} after ${getReference('lapse')} is applied,`;
   const gift = describeWholeGift('I instead give my entire residuary estate', contingentShares);
@@ -140,7 +140,7 @@ export function buildResidueArticle(will) {
         text: (getReference) => `If, after ${getReference('lapse')} is applied, no one takes my
           residuary estate under the preceding sections, I give it to my heirs at law, in the shares
           that they would take under the law of ${formatStateName(will.region)} if I had no
-          ${terms.will}.`,
+          ${terms.will} and everyone who does not survive me by 30 days had died before me.`,
       },
     ],
   };

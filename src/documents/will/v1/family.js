@@ -14,6 +14,8 @@ function buildMarriageSection({ spouses: [spouse], partners, terms, stateClauses
     text: `I am married to ${spouse.fullName}, who is “my spouse” in this ${terms.will}. If this
       ${terms.will} gives my spouse less than my whole estate, that is intentional. If our marriage
       ends in divorce or annulment, this ${terms.will} applies as if my spouse had died before me.
+      Each descendant of my spouse who is not also mine is then treated in the same way, except as
+      to a ${terms.gift} made to that descendant by name.
       ${stateClauses.spouseRights ?? ''}`,
   };
 }
@@ -63,7 +65,7 @@ function buildLaterChildrenSection({ children, terms }) {
     born to or adopted by me after I sign it (a “later-born child”), and no birth or adoption
     revokes it.`;
   const intestateShare = `each later-born child who survives me takes the share that the child would
-    take if I had no ${terms.will}, except that I intentionally give the child nothing if the child’s
+    take if I had no ${terms.will}, less whatever else the child takes under it, except that I intentionally give the child nothing if the child’s
     other parent takes more than half of my residuary estate.`;
   if (children.length === 0) {
     return { title, text: `${opening} Despite its other terms, ${intestateShare}` };
@@ -106,8 +108,9 @@ export function buildFamilyArticle(will) {
       will.excludedPeople.length > 0 && buildExclusionSection(will),
       {
         title: 'Other Relatives',
-        text: `I have in mind the descendants of any child of mine, whenever born, and my other
-          relatives. Where this ${terms.will} gives one of them nothing, that is intentional.`,
+        text: `I have in mind any child of mine, that child’s descendants, whenever born, and the
+          rest of my family. Where one of them takes nothing under this ${terms.will}, that is
+          intentional.`,
       },
       will.stateClauses.familyProtection,
     ],

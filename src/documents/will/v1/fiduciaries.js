@@ -1,11 +1,11 @@
 import { describePerson } from '../../layout/v1/people';
 import { formatTitleCase, punctuateItems } from './phrases';
 
-function buildAlternateSection([primary, alternate], office) {
+function buildAlternateSection(alternate, office) {
   return (
     alternate && {
       title: 'Alternate',
-      text: `If ${primary.fullName} dies, does not qualify, declines or stops serving, I nominate
+      text: `If that person dies, does not qualify, declines or stops serving, I nominate
         ${describePerson(alternate)} as ${office}, with the same powers.`,
     }
   );
@@ -24,7 +24,7 @@ export function buildGuardianArticle({ guardians, ageOfMajority, terms }) {
           appoint ${describePerson(guardians[0])} as ${guardian} of the child’s person and, by
           whatever title the law uses, of any of the child’s estate that no custodian holds.`,
       },
-      buildAlternateSection(guardians, guardian),
+      buildAlternateSection(guardians[1], guardian),
       {
         title: 'Bond',
         text: `To the extent that the law allows, no ${guardian} or custodian whom I nominate need
@@ -80,7 +80,7 @@ export function buildExecutorArticle(will) {
         text: `I nominate and appoint ${describePerson(executors[0])} as ${office} of this
           ${terms.will} and of my estate. “My ${executor}” means whoever is serving in that office.`,
       },
-      buildAlternateSection(executors, office),
+      buildAlternateSection(executors[1], office),
       {
         title: 'Bond and Reports',
         text: `I direct that no bond, surety or other security be required of my ${executor} in any

@@ -8,7 +8,9 @@ export function formatTitleCase(text) {
 
 /** Separates with semicolons when a name holds a comma, so that "Jr." is not read as a person. */
 export function formatNames(people) {
-  const names = people.map((person) => person.fullName);
+  const names = people.map(({ fullName, birthYear }) =>
+    birthYear ? `${fullName} (born in ${birthYear})` : fullName,
+  );
   if (names.length <= 2 || !names.some((name) => name.includes(','))) return formatList(names);
   return `${names.slice(0, -1).join('; ')}; and ${names.at(-1)}`;
 }

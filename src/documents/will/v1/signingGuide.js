@@ -66,6 +66,13 @@ function describeWitnessRule({ region, rules, terms }) {
     : `${rule} A witness who stands to gain invites a challenge.`;
 }
 
+function listExcludedWitnessNames({ people, deceasedChildren }) {
+  const livingIndividuals = people.filter(
+    (person) => person.relationship !== 'charity' && !deceasedChildren.includes(person),
+  );
+  return [...new Set(livingIndividuals.map((person) => person.fullName))];
+}
+
 export function buildWillSigningGuide(will) {
   const { region, rules, terms } = will;
   const { requirement, attendees, steps } =
@@ -75,11 +82,7 @@ export function buildWillSigningGuide(will) {
     summary: `In ${formatStateName(region)}: ${requirement}.`,
     attendees,
     witnessRule: describeWitnessRule(will),
-    excludedWitnessNames: will.people
-      .filter(
-        (person) => person.relationship !== 'charity' && !will.deceasedChildren.includes(person),
-      )
-      .map((person) => person.fullName),
+    excludedWitnessNames: listExcludedWitnessNames(will),
     steps,
     afterwards: [
       'Sign only one original. Staple its pages once, and never remove the staples or write on it again.',

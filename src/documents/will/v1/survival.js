@@ -67,7 +67,7 @@ export function buildSurvivalArticle(will) {
         title: 'Survival by 30 Days',
         text: `Every ${terms.gift} is on the condition that its ${terms.beneficiary} survive me. A
           person survives me only by outliving me by at least 30 days, and an organization only if
-          it or its legal successor then exists. A ${terms.beneficiary} who ${terms.disclaims} a
+          it then exists or has a legal successor, which takes in its place. A ${terms.beneficiary} who ${terms.disclaims} a
           ${terms.gift}, or whom the law bars from taking it, is treated as to that ${terms.gift} as
           not surviving me.`,
       },

@@ -38,6 +38,14 @@ it('names an excluded child and calls the omission deliberate', () => {
   );
 });
 
+it('keeps an excluded child from inheriting as a descendant or an heir at law', () => {
+  const plan = updateAnswers(omittedChildPlan, 'will', { excludedBeneficiaryIds: ['ray'] });
+
+  expect(renderWill(plan)).toContain(
+    'including as a descendant or as my heir at law, each person named in this section is treated as having died before me.',
+  );
+});
+
 it('names a child who has died and refers to that child’s descendants', () => {
   expect(renderWill(updatePerson(omittedChildPlan, 'ray', { isDeceased: true }))).toContain(
     'My child Ray Dunn has died. I have in mind the descendants',
@@ -65,7 +73,7 @@ it('separates names with semicolons when one holds a comma', () => {
 
 it('applies the contingent shares whenever the spouse does not survive by 30 days', () => {
   expect(renderWill(coloradoPlan)).toContain(
-    'If David Moreno does not survive me by 30 days, or takes nothing under Section 3.2 for any other reason, I instead give my entire residuary estate',
+    'If David Moreno (my spouse) does not survive me by 30 days, or takes nothing under Section 3.2 for any other reason, I instead give my entire residuary estate',
   );
 });
 

@@ -1,5 +1,6 @@
-import { buildDocumentInput, isDocumentAvailable } from './pipeline';
+import { buildDocumentInput, getTemplateVersion, isDocumentAvailable } from './pipeline';
 import { FINANCIAL_POWERS, HEALTHCARE_POWERS } from './poa/choices';
+import { findDocument } from './shared/context';
 
 const AGENTS = { agentId: 'sam', alternateAgentId: 'robin' };
 
@@ -80,8 +81,7 @@ const SAMPLE_ASSETS = [
   ),
 ];
 
-/** Returns the plan of a made-up household in `region`, whose child is a minor on `currentDate`. */
-export function buildSamplePlan(region, currentDate) {
+function buildDraftPlan(region, currentDate) {
   const currentYear = Number(currentDate.slice(0, 4));
   return {
     profile: {
@@ -119,8 +119,33 @@ export function buildSamplePlan(region, currentDate) {
       status: 'draft',
       answers,
     })),
-    signedCopies: [],
   };
+}
+
+/** Returns `plan` with the will and both powers generated and signed, for the estate plan to list. */
+function signDocuments(plan, currentDate) {
+  const isSignable = ({ type }) =>
+    type !== 'estate_plan' && isDocumentAvailable(type, plan.profile.region);
+  const documents = plan.documents.filter(isSignable).map((document) => ({
+    ...document,
+    status: 'ready',
+    templateVersion: getTemplateVersion(document.type),
+    inputSnapshot: buildDocumentInput(document.type, plan, currentDate),
+  }));
+  const signedCopies = documents.map(({ type, templateVersion, inputSnapshot }) => ({
+    id: type,
+    documentType: type,
+    signedOn: currentDate,
+    originalLocation: 'The desk in the study',
+    templateVersion,
+    inputSnapshot,
+  }));
+  return { ...plan, documents: [...documents, findDocument('estate_plan', plan)], signedCopies };
+}
+
+/** Returns the plan of a made-up household in `region`, whose child is a minor on `currentDate`. */
+export function buildSamplePlan(region, currentDate) {
+  return signDocuments(buildDraftPlan(region, currentDate), currentDate);
 }
 
 /** Returns the input of a sample of document `type`, or null where `type` is unavailable. */

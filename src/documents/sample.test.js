@@ -29,3 +29,9 @@ describe.each(DOCUMENT_TYPES)('sample %s', (type) => {
 it('has no sample of a document that is unavailable', () => {
   expect(buildSampleInput('poa_financial', 'OTHER', CURRENT_DATE)).toBeNull();
 });
+
+it('shows the other three documents as signed in the sample estate plan', () => {
+  const { documents } = buildSampleInput('estate_plan', 'CO', CURRENT_DATE);
+
+  expect(documents.map(({ signedCopy }) => signedCopy.isCurrent)).toEqual([true, true, true]);
+});

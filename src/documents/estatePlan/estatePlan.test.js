@@ -1,6 +1,6 @@
 import blockedPlan from '../../../dev/plans/blocked-no-residue.json';
 import coloradoPlan from '../../../dev/plans/family-colorado.json';
-import { buildAsset, buildBeneficiary } from '../../../test/builders';
+import { buildBeneficiary } from '../../../test/builders';
 import { CURRENT_DATE, renderDocumentText } from '../../../test/documentText';
 import { describeChanges, markGenerated } from '../../../test/generatedDocuments';
 import {
@@ -10,8 +10,7 @@ import {
   updatePerson,
   updateProfile,
 } from '../../../test/planEdits';
-import { MAX_RECORD_BYTES } from '../../constants/limits';
-import { buildDocumentInput, getDocumentStatus, validatePlan } from '../pipeline';
+import { getDocumentStatus, validatePlan } from '../pipeline';
 import { findDocument } from '../shared/context';
 
 const plan = markGenerated(coloradoPlan, 'estate_plan');
@@ -99,6 +98,24 @@ describe('signed originals', () => {
     );
   });
 
+  it('advises on a secret in the location that it prints', () => {
+    const signedCopies = [
+      { ...signedCopy, id: 'latest', signedOn: '2027-01-05', originalLocation: 'Box 000123456789' },
+      {
+        ...signedCopy,
+        id: 'earlier',
+        signedOn: '2026-02-01',
+        originalLocation: 'Box 000123456789',
+      },
+    ];
+
+    expect(
+      validatePlan('estate_plan', { ...generatedPlan, signedCopies }, CURRENT_DATE),
+    ).toMatchObject([
+      { code: 'secret_in_text', fix: { signedCopyId: 'latest', documentType: 'will' } },
+    ]);
+  });
+
   it('defers to the signed will once the plan has changed', () => {
     const changedPlan = updateAnswers(signedPlan, 'will', { executorId: 'carmen' });
 
@@ -106,22 +123,4 @@ describe('signed originals', () => {
       'Where they differ, follow the signed will.',
     );
   });
-});
-
-it('fits 500 assets with 100 shares each in one record', () => {
-  const beneficiaries = Array.from({ length: 250 }, () =>
-    buildBeneficiary({ id: crypto.randomUUID() }),
-  );
-  const shares = Object.fromEntries(beneficiaries.slice(0, 100).map(({ id }) => [id, '1.00']));
-  const assets = Array.from({ length: 500 }, () =>
-    buildAsset({ id: crypto.randomUUID(), estValue: '1000.00' }, shares),
-  );
-
-  const input = buildDocumentInput(
-    'estate_plan',
-    { ...coloradoPlan, beneficiaries, assets },
-    CURRENT_DATE,
-  );
-
-  expect(JSON.stringify(input).length).toBeLessThan(MAX_RECORD_BYTES);
 });

@@ -1,5 +1,6 @@
 import { checkPrintedText } from '../shared/checks';
 import { listEstatePlanChanges } from './changes';
+import { listLatestSignedCopies } from './documentSummaries';
 import { buildEstatePlanInput } from './input';
 import { estatePlanTemplateV1 } from './v1';
 
@@ -9,6 +10,9 @@ function validateEstatePlan({ plan, answers }) {
     ...checkPrintedText(answers.executorMessage, { stepId: 'message' }),
     ...plan.assets.flatMap(({ id, name, institution, notes }) =>
       checkPrintedText([name, institution, notes].join('; '), { assetId: id }),
+    ),
+    ...listLatestSignedCopies(plan).flatMap(({ id, documentType, originalLocation }) =>
+      checkPrintedText(originalLocation, { signedCopyId: id, documentType }),
     ),
   ];
 }

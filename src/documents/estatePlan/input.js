@@ -1,13 +1,10 @@
-import isEqual from 'fast-deep-equal';
-
 import { parseHundredths } from '../../lib/hundredths';
-import { createContext, findDocument, getAnswers } from '../shared/context';
-import { comparePeople, compareText, listMinorChildren } from '../shared/people';
+import { createContext, getAnswers } from '../shared/context';
+import { comparePeople, listMinorChildren } from '../shared/people';
 import { compareAssets, createSharesEncoder, trimText } from '../shared/snapshot';
 import { getHomesteadRestriction, getPetCare, listBequests, listCashGifts } from '../will/gifts';
-
-// The estate plan is not among them: if it reported on itself, generating it would outdate it.
-const REPORTED_TYPES = ['will', 'poa_financial', 'poa_healthcare'];
+import { summarizeDocuments } from './documentSummaries';
+import { truncateNotesToFit } from './sizeLimit';
 
 function buildPeople({ plan, currentDate }) {
   const will = getAnswers('will', plan);
@@ -61,28 +58,6 @@ function buildAssets({ plan, answers, currentDate }, willContext, encodeShares) 
     .sort(compareAssets);
 }
 
-function summarizeDocument(type, { plan, getStatus }) {
-  const status = getStatus(type);
-  const document = findDocument(type, plan);
-  const signedCopies = (plan.signedCopies ?? [])
-    .filter((copy) => copy.documentType === type)
-    .map((copy) => ({
-      signedOn: copy.signedOn,
-      originalLocation: trimText(copy.originalLocation),
-      isCurrent:
-        status === 'ready' &&
-        copy.templateVersion === document.templateVersion &&
-        isEqual(copy.inputSnapshot, document.inputSnapshot),
-    }))
-    .sort(
-      (first, second) =>
-        compareText(first.signedOn, second.signedOn) ||
-        first.isCurrent - second.isCurrent ||
-        compareText(first.originalLocation ?? '', second.originalLocation ?? ''),
-    );
-  return { type, status, signedCopy: signedCopies.at(-1) ?? null };
-}
-
 export function buildEstatePlanInput(context) {
   const { plan, answers, currentDate } = context;
   const willContext = createContext('will', plan, currentDate);
@@ -90,21 +65,22 @@ export function buildEstatePlanInput(context) {
   const people = buildPeople(context);
   const encodeShares = createSharesEncoder(new Map(people.map(({ id }, index) => [id, index])));
 
-  return {
+  return truncateNotesToFit({
     legalName: plan.profile.legalName,
     dob: plan.profile.dob,
     region: plan.profile.region,
     maritalStatus: plan.profile.maritalStatus,
     includeValues: Boolean(answers.includeValues),
     executorMessage: trimText(answers.executorMessage),
-    documents: REPORTED_TYPES.map((type) => summarizeDocument(type, context)),
+    documents: summarizeDocuments(context),
     people,
     assets: buildAssets(context, willContext, encodeShares),
+    hasTruncatedNotes: false,
     cashGifts: encodeShares(listCashGifts(will), 'amount'),
     residuaryShares: encodeShares(will.residuaryShares),
     contingentShares: encodeShares(will.contingentShares),
     petCareAmount: getPetCare(will)?.amount ?? null,
     funeralWishes: trimText(will.funeralWishes),
     organDonation: getAnswers('poa_healthcare', plan).organDonation ?? null,
-  };
+  });
 }

@@ -62,23 +62,29 @@ function formatValue({ hundredths, currency }) {
 }
 
 /** `formatAmount` receives a decimal string: a percentage by default. */
-export function formatShares(shares, people, formatAmount = formatPercent) {
-  return shares
-    .map(([personIndex, hundredths]) => {
-      const { fullName, isDeceased } = people[personIndex];
-      return `${fullName}${isDeceased ? ' (deceased)' : ''}, ${formatAmount(formatHundredths(hundredths))}`;
-    })
-    .join('; ');
+export function renderShares(shares, people, formatAmount = formatPercent) {
+  return shares.map(([personIndex, hundredths], index) => {
+    const { fullName, isDeceased } = people[personIndex];
+    const amount = formatAmount(formatHundredths(hundredths));
+    // Without <bdi>, right-to-left names exchange positions with the amounts between them.
+    return [
+      index > 0 && '; ',
+      html`<bdi>${fullName}</bdi>`,
+      isDeceased && ' (deceased)',
+      `, ${amount}`,
+    ];
+  });
 }
 
-function describeAssetShares({ shares, disposition }, people) {
+function renderAssetShares({ shares, disposition }, people) {
   if (shares.length === 0) return 'I have not assigned it to anyone.';
-  const assignment = `${DISPOSITIONS[disposition].sharesLabel}: ${formatShares(shares, people)}.`;
+  const assignment = html`${DISPOSITIONS[disposition].sharesLabel}: ${renderShares(shares, people)}.`;
   const allocations = shares.map(([, hundredths]) => ({ percent: formatHundredths(hundredths) }));
   if (isAllocationComplete(allocations)) return assignment;
 
   const remainder = formatUnassignedPercent(allocations);
-  return `${assignment} The other ${remainder} ${disposition === 'bequest' ? 'passes with the rest of my estate' : 'is unassigned'}.`;
+  const outcome = disposition === 'bequest' ? 'passes with the rest of my estate' : 'is unassigned';
+  return html`${assignment} The other ${remainder} ${outcome}.`;
 }
 
 function buildAssetRow(asset, people) {
@@ -89,7 +95,7 @@ function buildAssetRow(asset, people) {
       asset.value && `About ${formatValue(asset.value)}`,
     ]),
     renderLines([
-      describeAssetShares(asset, people),
+      renderAssetShares(asset, people),
       asset.institution && `Held at: ${asset.institution}`,
       asset.notes && html`<i class="multiline">My note: ${asset.notes}</i>`,
     ]),
@@ -112,11 +118,17 @@ function describeTotals(assets) {
   return `I estimate my share of these assets at ${formatList(totals)}, before debts${caveat}. You will need each one’s value on the date of my death.`;
 }
 
-export function renderAssets({ assets, people }) {
+export function renderAssets({ assets, people, hasTruncatedNotes }) {
   const heading = html`<h2>Assets, and how each passes</h2>`;
-  if (assets.length === 0)
+  if (assets.length === 0) {
     return renderUnbreakable([heading, html`<p>I have listed no assets.</p>`]);
+  }
 
+  const introduction = [
+    heading,
+    html`<p>${describeTotals(assets)}</p>`,
+    hasTruncatedNotes && html`<p>A note that ends in “…” continues in my Heirwell account.</p>`,
+  ];
   const groups = Object.entries(DISPOSITIONS)
     .map(([disposition, texts]) => ({
       texts,
@@ -127,7 +139,7 @@ export function renderAssets({ assets, people }) {
     renderFactTable(
       members.map((asset) => buildAssetRow(asset, people)),
       [
-        index === 0 && [heading, html`<p>${describeTotals(assets)}</p>`],
+        index === 0 && introduction,
         html`<h3>${texts.heading}</h3>
           <p>${texts.explanation}</p>`,
       ],

@@ -4,7 +4,7 @@ import { renderPage, renderTitle, renderUnbreakable } from '../../layout/v1/page
 import { renderFactTable } from '../../layout/v1/tables';
 import { html } from '../../shared/html';
 import { getWillTerms } from '../../will/v1/terms';
-import { formatShares, renderAssets } from './assets';
+import { renderShares, renderAssets } from './assets';
 import { renderChecklist } from './checklist';
 import { describeWillAuthority, renderDocuments } from './documents';
 import { renderPeople, renderProfile } from './people';
@@ -21,13 +21,13 @@ const DONATION_WISHES = {
 function renderOtherGifts({ people, cashGifts, petCareAmount, residuaryShares, contingentShares }) {
   return renderFactTable(
     [
-      cashGifts.length > 0 && ['Cash gifts', formatShares(cashGifts, people, formatMoney)],
+      cashGifts.length > 0 && ['Cash gifts', renderShares(cashGifts, people, formatMoney)],
       petCareAmount && ['For the care of my pets', formatMoney(petCareAmount)],
       residuaryShares.length > 0 && [
         'The rest of my estate',
-        formatShares(residuaryShares, people),
+        renderShares(residuaryShares, people),
       ],
-      contingentShares.length > 0 && ['If that gift fails', formatShares(contingentShares, people)],
+      contingentShares.length > 0 && ['If that gift fails', renderShares(contingentShares, people)],
     ],
     html`<h2>Other gifts in my will</h2>`,
   );

@@ -20,12 +20,21 @@ export function launchChromium() {
   return chromium.launch({ executablePath: findChromiumPath() });
 }
 
+export function openPrintPage(browser) {
+  return browser.newPage({ javaScriptEnabled: false, offline: true });
+}
+
 /** Prints `html` on US Letter with one-inch margins and resolves to the PDF's bytes. */
+export async function printHtmlInPage(page, html) {
+  await page.setContent(html);
+  return page.pdf({ format: 'Letter', margin: PAGE_MARGINS });
+}
+
+/** Prints `html` in a page of its own, so that calls may overlap. */
 export async function printHtmlToPdf(browser, html) {
-  const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
+  const page = await openPrintPage(browser);
   try {
-    await page.setContent(html);
-    return await page.pdf({ format: 'Letter', margin: PAGE_MARGINS });
+    return await printHtmlInPage(page, html);
   } finally {
     await page.close();
   }

@@ -1,12 +1,12 @@
 import { buildDocumentInput, createDocumentPdf, getTemplateVersion } from '../../src/documents';
-import { printHtmlToPdf } from './chromium';
+import { printHtmlInPage } from './chromium';
 
-/** Resolves to the bytes of the PDF of document `type`, printed by `browser`. */
-export function printDocument(browser, type, plan, currentDate) {
+/** Resolves to the bytes of the PDF of document `type`. Calls on one `page` must not overlap. */
+export function printDocument(page, type, plan, currentDate) {
   return createDocumentPdf({
     type,
     templateVersion: getTemplateVersion(type),
     input: buildDocumentInput(type, plan, currentDate),
-    printHtml: (html) => printHtmlToPdf(browser, html),
+    printHtml: (html) => printHtmlInPage(page, html),
   });
 }

@@ -1,12 +1,12 @@
 import { createInstance } from 'i18next';
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { DOCUMENT_TYPES } from '../../src/constants/records';
 import { validatePlan } from '../../src/documents';
 import * as en from '../../src/locales/en';
-import { launchChromium } from './chromium';
-import { parseExportFile } from './exportFile';
+import { launchChromium, openPrintPage } from './chromium';
+import { readExportFile } from './exportFile';
 import { printDocument } from './printDocument';
 
 const USAGE = `Usage: npm run render -- PLAN.json ${DOCUMENT_TYPES.join('|')} OUTPUT.pdf`;
@@ -25,7 +25,7 @@ async function printFindings(findings) {
 
 async function renderPlan([planPath, type, outputPath]) {
   if (!outputPath || !DOCUMENT_TYPES.includes(type)) throw new Error(USAGE);
-  const { plan, currentDate } = parseExportFile(await readFile(planPath, 'utf8'));
+  const { plan, currentDate } = await readExportFile(planPath);
 
   const findings = validatePlan(type, plan, currentDate);
   await printFindings(findings);
@@ -35,7 +35,7 @@ async function renderPlan([planPath, type, outputPath]) {
 
   const browser = await launchChromium();
   try {
-    const bytes = await printDocument(browser, type, plan, currentDate);
+    const bytes = await printDocument(await openPrintPage(browser), type, plan, currentDate);
     await mkdir(path.dirname(outputPath), { recursive: true });
     await writeFile(outputPath, bytes);
   } finally {

@@ -18,7 +18,7 @@ import { buildSamplePlan } from '../../src/documents/sample';
 import { html } from '../../src/documents/shared/html';
 import WILL_RULES from '../../src/documents/will/v1/stateRules.json';
 import { formatCalendarDate } from '../../src/lib/dates';
-import { launchChromium } from './chromium';
+import { launchChromium, openPrintPage } from './chromium';
 import { printDocument } from './printDocument';
 import { listReviewVariants } from './reviewVariants';
 
@@ -47,15 +47,13 @@ function renderVariantFiles({ type, name, answers }, plan, currentDate) {
 }
 
 /** Resolves to `[{type, fileName, content}]`. */
-async function renderRegionFiles(browser, region, currentDate) {
+async function renderRegionFiles(page, region, currentDate) {
   const plan = buildSamplePlan(region, currentDate);
-  const pdfFiles = await Promise.all(
-    DOCUMENT_TYPES.map(async (type) => ({
-      type,
-      fileName: `${type}.pdf`,
-      content: await printDocument(browser, type, plan, currentDate),
-    })),
-  );
+  const pdfFiles = [];
+  for (const type of DOCUMENT_TYPES) {
+    const content = await printDocument(page, type, plan, currentDate);
+    pdfFiles.push({ type, fileName: `${type}.pdf`, content });
+  }
   const variantFiles = listReviewVariants(region).flatMap((variant) =>
     renderVariantFiles(variant, plan, currentDate),
   );
@@ -90,8 +88,9 @@ async function renderReview(regionArguments) {
 
   const browser = await launchChromium();
   try {
+    const page = await openPrintPage(browser);
     for (const region of regions) {
-      const files = await renderRegionFiles(browser, region, currentDate);
+      const files = await renderRegionFiles(page, region, currentDate);
       const regionDirectory = path.join(OUTPUT_DIRECTORY, region);
       await mkdir(regionDirectory, { recursive: true });
       await Promise.all(

@@ -1,28 +1,22 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import coloradoPlan from '../../dev/plans/family-colorado.json';
-import { printDocument } from '../../dev/render/printDocument';
 import { MAX_PDF_BYTES } from '../../src/constants/limits';
 import { buildAsset } from '../../test/builders';
-import { CURRENT_DATE } from '../../test/documentText';
 import { readPdfPages } from '../support/pdfText';
+import { test } from './fixtures';
 
 test.describe('an estate plan with 500 assets', () => {
   let pdfBytes;
 
-  test.beforeAll(async ({ browser }) => {
+  test.beforeAll(async ({ printPdf }) => {
     const assets = Array.from({ length: 500 }, (_, index) =>
       buildAsset(
         { id: `lot-${index}`, name: `Lot ${index}`, estValue: '1000.00' },
         { ana: '100.00' },
       ),
     );
-    pdfBytes = await printDocument(
-      browser,
-      'estate_plan',
-      { ...coloradoPlan, assets },
-      CURRENT_DATE,
-    );
+    pdfBytes = await printPdf('estate_plan', { ...coloradoPlan, assets });
   });
 
   test('keeps every asset’s row on one page', async () => {

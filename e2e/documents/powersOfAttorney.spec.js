@@ -1,13 +1,13 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
-import { printDocument } from '../../dev/render/printDocument';
 import { FINANCIAL_POWERS, SPECIAL_POWERS } from '../../src/documents';
-import { CURRENT_DATE } from '../../test/documentText';
 import { updatePerson, updateProfile } from '../../test/planEdits';
 import { buildPoaPlan } from '../../test/poaText';
 import { readPdfPages, readPdfText } from '../support/pdfText';
+import { test } from './fixtures';
 
 const HEADING_PATTERN = /^(Article \d+\. |Statement of |Certificate of |Acceptance of )/;
+const CAPTION_PATTERN = /^(Signature of|Printed name|Home street|City, state|Date|My commission)/;
 const LONG_NAME =
   'Maximiliana Alexandrina Wolfeschlegelsteinhausen-Bergerdorff de la Montaña Verde';
 
@@ -17,8 +17,8 @@ const REGIONS_BY_TYPE = {
   poa_healthcare: ['CA', 'CT', 'FL', 'IL', 'MI', 'MS', 'NE', 'NY', 'VT', 'WV'],
 };
 
-async function printPages(browser, type, plan) {
-  const pages = await readPdfPages(await printDocument(browser, type, plan, CURRENT_DATE));
+async function printPages(printPdf, type, plan) {
+  const pages = await readPdfPages(await printPdf(type, plan));
   return pages.map(({ lines }) => lines);
 }
 
@@ -32,37 +32,40 @@ function listLastBodyLines(pages) {
 
 for (const [type, regions] of Object.entries(REGIONS_BY_TYPE)) {
   for (const region of regions) {
-    test(`keeps the guide and each signed block of ${type} whole in ${region}`, async ({
-      browser,
-    }) => {
-      const plan = updateProfile(buildPoaPlan(type, region), { legalName: LONG_NAME });
+    test.describe(`${type} in ${region} with an 80-character name`, () => {
+      let pages;
 
-      const pages = await printPages(browser, type, plan);
+      test.beforeAll(async ({ printPdf }) => {
+        const plan = updateProfile(buildPoaPlan(type, region), { legalName: LONG_NAME });
+        pages = await printPages(printPdf, type, plan);
+      });
 
-      const pagesWithSignatures = pages
-        .map((lines) => lines.join(' '))
-        .filter((text) => text.includes('Signature of'));
-      expect(pages[1].at(-1)).toContain('Initials __________ Page 1 of');
-      expect(pagesWithSignatures[0]).toMatch(
-        /\d+\.1 Declaration\..*Signature of Maximiliana.*Signature of (Witness 1|Notary)/,
-      );
-      // A block that was split would leave a caption at the top of the next page.
-      expect(pages.map((lines) => lines[0])).not.toContainEqual(
-        expect.stringMatching(
-          /^(Signature of|Printed name|Home street|City, state|Date|My commission)/,
-        ),
-      );
+      test('fits the signing guide on one page', () => {
+        expect(pages[1].at(-1)).toContain('Initials __________ Page 1 of');
+      });
+
+      test('keeps the signatures on the page of the declaration', () => {
+        expect(findPageText(pages, 'Signature of')).toMatch(
+          /\d+\.1 Declaration\..*Signature of Maximiliana.*Signature of (Witness 1|Notary)/,
+        );
+      });
+
+      test('starts no page inside a signature block', () => {
+        expect(pages.map((lines) => lines[0])).not.toContainEqual(
+          expect.stringMatching(CAPTION_PATTERN),
+        );
+      });
     });
   }
 
-  test(`prints names with diacritics and markup unchanged in ${type}`, async ({ browser }) => {
+  test(`prints names with diacritics and markup unchanged in ${type}`, async ({ printPdf }) => {
     const plan = updatePerson(
       updateProfile(buildPoaPlan(type, 'CO'), { legalName: "Ștefan O'Brien-Nguyễn" }),
       'david',
       { fullName: 'A & B <Trust>' },
     );
 
-    const text = await readPdfText(await printDocument(browser, type, plan, CURRENT_DATE));
+    const text = await readPdfText(await printPdf(type, plan));
 
     expect(text).toMatch(/Ștefan O'Brien-Nguyễn.*A & B <Trust>/);
   });
@@ -70,7 +73,7 @@ for (const [type, regions] of Object.entries(REGIONS_BY_TYPE)) {
 
 for (let powerCount = 1; powerCount <= FINANCIAL_POWERS.length; powerCount += 1) {
   test(`strands no signature or heading with ${powerCount} financial powers`, async ({
-    browser,
+    printPdf,
   }) => {
     const answers = {
       powers: FINANCIAL_POWERS.slice(0, powerCount),
@@ -78,7 +81,7 @@ for (let powerCount = 1; powerCount <= FINANCIAL_POWERS.length; powerCount += 1)
     };
 
     const pages = await printPages(
-      browser,
+      printPdf,
       'poa_financial',
       buildPoaPlan('poa_financial', 'CO', answers),
     );
@@ -90,8 +93,8 @@ for (let powerCount = 1; powerCount <= FINANCIAL_POWERS.length; powerCount += 1)
   });
 }
 
-test('marks every page of an official form guide as no instrument', async ({ browser }) => {
-  const pages = await printPages(browser, 'poa_financial', buildPoaPlan('poa_financial', 'NY'));
+test('marks every page of an official form guide as no instrument', async ({ printPdf }) => {
+  const pages = await printPages(printPdf, 'poa_financial', buildPoaPlan('poa_financial', 'NY'));
 
   expect(pages.map((lines) => lines.at(-1))).toEqual([
     'Official form guide: not a power of attorney Page 1 of 2',

@@ -1,17 +1,17 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import coloradoPlan from '../../dev/plans/family-colorado.json';
-import { printDocument } from '../../dev/render/printDocument';
+import newYorkPlan from '../../dev/plans/partners-new-york.json';
 import { buildAsset, buildBeneficiary } from '../../test/builders';
-import { CURRENT_DATE } from '../../test/documentText';
 import { updateAnswers, updateProfile } from '../../test/planEdits';
-import { readPdfPages } from '../support/pdfText';
+import { readPdfPages, readPdfText } from '../support/pdfText';
+import { test } from './fixtures';
 
 const GUIDE_FOOTER = 'Signing guide: not part of the document';
 const HEADING_PATTERN = /^(Article \d+\. |Signature$|Attestation of Witnesses$|Self-Proving )/;
 
-async function printWillPages(browser, plan) {
-  const pages = await readPdfPages(await printDocument(browser, 'will', plan, CURRENT_DATE));
+async function printWillPages(printPdf, plan) {
+  const pages = await readPdfPages(await printPdf('will', plan));
   return pages.map((page) => ({
     ...page,
     text: page.lines.join(' '),
@@ -30,8 +30,10 @@ function buildPlanWithGifts(giftCount) {
 }
 
 for (let giftCount = 1; giftCount <= 40; giftCount += 1) {
-  test(`strands no signature or heading in a will with ${giftCount} gifts`, async ({ browser }) => {
-    const pages = await printWillPages(browser, buildPlanWithGifts(giftCount));
+  test(`strands no signature or heading in a will with ${giftCount} gifts`, async ({
+    printPdf,
+  }) => {
+    const pages = await printWillPages(printPdf, buildPlanWithGifts(giftCount));
 
     const signaturePage = pages.find((page) => page.lines.includes('Signature'));
     expect(signaturePage.text).toMatch(
@@ -46,17 +48,23 @@ for (let giftCount = 1; giftCount <= 40; giftCount += 1) {
 // Each kind of self-proof, with the longest affidavits (KS, NM) and the longest guide (KS).
 for (const region of ['CA', 'CO', 'FL', 'IN', 'KS', 'LA', 'NH', 'NM', 'NY', 'OH', 'WA']) {
   test(`fits the guide and the last signed block on one page each in ${region}`, async ({
-    browser,
+    printPdf,
   }) => {
-    const pages = await printWillPages(browser, updateProfile(coloradoPlan, { region }));
+    const pages = await printWillPages(printPdf, updateProfile(coloradoPlan, { region }));
 
     expect(pages[1].lines[0]).toBe('LAST WILL AND TESTAMENT');
     expect(pages.at(-1).text).toMatch(/(Self-Proving|Severability).*Signature of Witness 2/);
   });
 }
 
-test('prints on US Letter', async ({ browser }) => {
-  const pages = await printWillPages(browser, coloradoPlan);
+test('prints names with diacritics and markup unchanged', async ({ printPdf }) => {
+  expect(await readPdfText(await printPdf('will', newYorkPlan))).toMatch(
+    /Ștefan O'Brien-Nguyễn.*A & B <Trust>/,
+  );
+});
+
+test('prints on US Letter', async ({ printPdf }) => {
+  const pages = await printWillPages(printPdf, coloradoPlan);
 
   expect(new Set(pages.map(({ width, height }) => `${width}x${height}`))).toEqual(
     new Set(['612x792']),
@@ -64,9 +72,9 @@ test('prints on US Letter', async ({ browser }) => {
 });
 
 test('numbers the pages of the will, but not the guide, beside a line for initials', async ({
-  browser,
+  printPdf,
 }) => {
-  const [guidePage, ...willPages] = await printWillPages(browser, coloradoPlan);
+  const [guidePage, ...willPages] = await printWillPages(printPdf, coloradoPlan);
 
   expect(guidePage.footer).toBe(GUIDE_FOOTER);
   expect(willPages.map((page) => page.footer)).toEqual(
@@ -74,9 +82,9 @@ test('numbers the pages of the will, but not the guide, beside a line for initia
   );
 });
 
-test('puts a signature line on every page of a Louisiana testament', async ({ browser }) => {
+test('puts a signature line on every page of a Louisiana testament', async ({ printPdf }) => {
   const [, ...willPages] = await printWillPages(
-    browser,
+    printPdf,
     updateProfile(coloradoPlan, { region: 'LA' }),
   );
 
@@ -85,7 +93,7 @@ test('puts a signature line on every page of a Louisiana testament', async ({ br
   );
 });
 
-test('starts the will at page 1 when the guide overflows', async ({ browser }) => {
+test('starts the will at page 1 when the guide overflows', async ({ printPdf }) => {
   const friends = Array.from({ length: 150 }, (_, index) =>
     buildBeneficiary({
       id: `friend-${index}`,
@@ -101,7 +109,7 @@ test('starts the will at page 1 when the guide overflows', async ({ browser }) =
     },
   );
 
-  const pages = await printWillPages(browser, plan);
+  const pages = await printWillPages(printPdf, plan);
 
   expect(pages[1].footer).toBe(GUIDE_FOOTER);
   expect(pages.find((page) => page.lines[0] === 'LAST WILL AND TESTAMENT').footer).toContain(

@@ -127,7 +127,10 @@ const signedCopySchema = createObjectSchema(
 
 const exportFileSchema = createObjectSchema({
   formatVersion: z.literal(1),
-  exportedAt: z.iso.datetime({ offset: true }),
+  exportedAt: z.iso.datetime({
+    offset: true,
+    error: 'Expected a time such as "2027-01-09T18:00:00Z"',
+  }),
   profile: profileSchema,
   beneficiaries: createListSchema(beneficiarySchema, 'id').default([]),
   assets: createListSchema(assetSchema, 'id').default([]),

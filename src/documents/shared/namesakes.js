@@ -1,7 +1,10 @@
 import { createFinding } from './findings';
 
 function normalizeName(name) {
-  return name.toLowerCase().replace(/[\s.,]+/g, '');
+  return name
+    .normalize()
+    .toLowerCase()
+    .replace(/[\s.,]+/g, '');
 }
 
 /** Returns `listNamesakes(item)`: the other `items` whose `getName` result reads the same. */

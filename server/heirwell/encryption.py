@@ -26,6 +26,11 @@ def compute_keyed_hash(purpose: str, value: str) -> str:
     return hmac.new(key.encode(), f"{purpose}:{value}".encode(), "sha256").hexdigest()
 
 
+def decrypt_value(ciphertext: str) -> Any:
+    """Decode the stored text of an Encrypted column."""
+    return json.loads(get_cipher().decrypt(ciphertext))
+
+
 class Encrypted(TypeDecorator[Any]):
     """A column that stores any JSON-serializable value as a Fernet token."""
 
@@ -40,4 +45,4 @@ class Encrypted(TypeDecorator[Any]):
     def process_result_value(self, value: str | None, dialect: Dialect) -> Any:
         if value is None:
             return None
-        return json.loads(get_cipher().decrypt(value))
+        return decrypt_value(value)

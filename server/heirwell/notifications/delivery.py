@@ -2,13 +2,16 @@
 
 import logging
 import threading
+import time
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from urllib.parse import urlsplit
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Row, Text, bindparam, select, type_coerce
 
 from heirwell.database import db
+from heirwell.encryption import decrypt_value
 from heirwell.live_updates.signals import announce_account_change
 from heirwell.mail import Mail, MailConnection, PermanentMailError
 from heirwell.notifications.devices import list_push_tokens
@@ -23,12 +26,23 @@ RETRY_DELAYS = [timedelta(minutes=10), timedelta(hours=3), timedelta(hours=18)]
 # The app shows the status of these kinds, so their rows remain after delivery.
 TRACKED_KINDS = {MessageKind.INTRODUCTION, MessageKind.NOTICE}
 
-LOCK_NEXT_MESSAGE = (
-    select(OutboxMessage)
-    .filter_by(status=MessageStatus.QUEUED)
+# In order of priority. A crash repeats the batch in progress, which only reminders can tolerate.
+BATCH_SIZES = {
+    MessageKind.NOTICE: 1,
+    MessageKind.INTRODUCTION: 1,
+    MessageKind.REQUEST: 1,
+    MessageKind.PLANNER_ALERT: 25,
+}
+# A check-in waits for the batch that holds its reminder, so a slow batch commits early.
+MAX_BATCH_SECONDS = 1
+
+# The envelopes are selected as ciphertext, so that a corrupt row fails alone and not the query.
+LOCK_DUE_MESSAGES = (
+    select(OutboxMessage, type_coerce(OutboxMessage.envelopes, Text).label("ciphertext"))
+    .filter_by(status=MessageStatus.QUEUED, kind=bindparam("kind"))
     .where(OutboxMessage.next_attempt_at <= bindparam("now"))
     .order_by(OutboxMessage.next_attempt_at)
-    .limit(1)
+    .limit(bindparam("batch_size"))
     .with_for_update(skip_locked=True)
 )
 
@@ -40,24 +54,29 @@ class ChannelUnavailableError(Exception):
 
 
 def deliver_due_messages() -> None:
-    """Send and commit one message at a time.
-
-    A crash can then repeat only one message, and a check-in waits for at most one delivery.
-    """
-    services = get_services()
-    with services.mail_sender.open_connection() as connection:
-        while not shutdown_requested.is_set():
-            now = services.clock()
-            message = db.session.scalar(LOCK_NEXT_MESSAGE, {"now": now})
-            if message is None:
-                return
-            _attempt_delivery(message, connection, now)
+    with get_services().mail_sender.open_connection() as connection:
+        while not shutdown_requested.is_set() and (batch := _lock_next_batch()):
+            deadline = time.monotonic() + MAX_BATCH_SECONDS
+            for message, ciphertext in batch:
+                _attempt_delivery(message, ciphertext, connection)
+                if time.monotonic() > deadline:
+                    break
             db.session.commit()
 
 
-def _attempt_delivery(message: OutboxMessage, connection: MailConnection, now: datetime) -> None:
+def _lock_next_batch() -> Sequence[Row[OutboxMessage, str]]:
+    now = get_services().clock()
+    for kind, batch_size in BATCH_SIZES.items():
+        parameters = {"kind": kind, "now": now, "batch_size": batch_size}
+        if batch := db.session.execute(LOCK_DUE_MESSAGES, parameters).all():
+            return batch
+    return []
+
+
+def _attempt_delivery(message: OutboxMessage, ciphertext: str, connection: MailConnection) -> None:
+    now = get_services().clock()
     try:
-        _send_message(message, connection)
+        _send_message(message, decrypt_value(ciphertext)[message.channel], connection)
     except (ChannelUnavailableError, PermanentMailError):
         logger.info("Message %s was refused on channel %s", message.id, message.channel)
         _abandon_channel(message)
@@ -71,8 +90,7 @@ def _attempt_delivery(message: OutboxMessage, connection: MailConnection, now: d
         announce_account_change(message.user_id)
 
 
-def _send_message(message: OutboxMessage, connection: MailConnection) -> None:
-    envelope = message.envelopes[message.channel]
+def _send_message(message: OutboxMessage, envelope: Envelope, connection: MailConnection) -> None:
     message_id = f"<{message.id}@{urlsplit(get_settings().public_url).hostname}>"
     match message.channel:
         case Channel.EMAIL:

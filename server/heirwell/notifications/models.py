@@ -48,7 +48,7 @@ class OutboxMessage(Base):
     """One message to one person. Its fallback is in the same row, so only one of them is sent."""
 
     __tablename__ = "outbox_messages"
-    __table_args__ = (Index(None, "status", "next_attempt_at"),)
+    __table_args__ = (Index(None, "status", "kind", "next_attempt_at"),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     # A reference to `users` would deadlock the hourly job with an account deletion.

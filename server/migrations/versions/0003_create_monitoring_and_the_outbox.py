@@ -81,9 +81,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_messages")),
     )
     op.create_index(
-        op.f("ix_outbox_messages_status_next_attempt_at"),
+        op.f("ix_outbox_messages_status_kind_next_attempt_at"),
         "outbox_messages",
-        ["status", "next_attempt_at"],
+        ["status", "kind", "next_attempt_at"],
         unique=False,
     )
     op.create_index(
@@ -178,7 +178,9 @@ def downgrade() -> None:
     op.drop_table("verifiers")
     op.drop_table("notification_logs")
     op.drop_index(op.f("ix_outbox_messages_user_id"), table_name="outbox_messages")
-    op.drop_index(op.f("ix_outbox_messages_status_next_attempt_at"), table_name="outbox_messages")
+    op.drop_index(
+        op.f("ix_outbox_messages_status_kind_next_attempt_at"), table_name="outbox_messages"
+    )
     op.drop_table("outbox_messages")
     op.drop_index(op.f("ix_devices_session_id"), table_name="devices")
     op.drop_index(op.f("ix_devices_push_token"), table_name="devices")

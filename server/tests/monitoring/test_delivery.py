@@ -1,10 +1,11 @@
 from contextlib import nullcontext
+from unittest.mock import Mock
 
 import pytest
 
 from heirwell.mail import TransientMailError
 from heirwell.notifications.push import RejectingPushSender
-from tests.support.monitoring import BENEFICIARY, PHONE, VERIFIER
+from tests.support.monitoring import BENEFICIARY, PHONE, PLANNER, VERIFIER
 
 
 class FailingMailSender:
@@ -40,6 +41,23 @@ def test_every_email_has_one_recipient_and_both_parts(monitor, smtp_sink):
         for message in smtp_sink.parsed_messages
     }
     assert structures == {(1, "text/plain", "text/html")}
+
+
+def test_notices_precede_messages_to_planners(monitor, inbox):
+    monitor.confirm_and_deliver()
+
+    assert inbox.messages[-1].to == PLANNER
+
+
+def test_crash_during_a_notice_does_not_repeat_the_previous_one(monitor, replace_services):
+    sender = FailingMailSender()
+    sender.send_mail = Mock(side_effect=[None, SystemExit])
+    replace_services(mail_sender=sender)
+
+    with pytest.raises(SystemExit):
+        monitor.confirm_and_deliver()
+
+    assert sorted(monitor.get_log().values()) == [("email", "queued"), ("email", "sent")]
 
 
 def test_transient_failure_is_sent_by_the_retry(monitor, smtp_sink):

@@ -80,6 +80,15 @@ def test_run_advances_every_batch(app, inbox, monkeypatch):
     assert len([message for message in inbox.messages if message.to != VERIFIER]) == 5
 
 
+def test_delivery_resumes_after_a_batch_exceeds_its_time_limit(app, inbox, monkeypatch):
+    monkeypatch.setattr("heirwell.notifications.delivery.MAX_BATCH_SECONDS", 0)
+    create_due_monitors(app, [0, 2, 4])
+
+    run_all_jobs(app)
+
+    assert len(inbox.messages) == 3
+
+
 def test_faulty_monitor_does_not_stop_its_batch(faulty_monitor, app):
     create_due_monitors(app, [0])
 

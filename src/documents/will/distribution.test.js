@@ -96,6 +96,10 @@ describe('an asset', () => {
     expect(getAssetPercents(coloradoPlan, 'car', ['ana'])).toEqual({ 'descendants:ana': '100.00' });
   });
 
+  it('passes to the other recipients, not to descendants, when a minor dies first', () => {
+    expect(getAssetPercents(coloradoPlan, 'savings', ['leo'])).toEqual({ 'person:mia': '62.00' });
+  });
+
   it('passes to the surviving recipients without its unassigned share', () => {
     expect(getAssetPercents(survivorsPlan, 'savings', ['leo'])).toEqual({ 'person:mia': '62.00' });
   });

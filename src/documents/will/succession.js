@@ -1,5 +1,6 @@
 import { FULL_SHARE, isAllocationComplete, sumShares } from '../../lib/allocations';
 import { parseHundredths } from '../../lib/hundredths';
+import { isMinor } from '../shared/people';
 import { DEFAULT_LAPSE_RULE, getHomesteadRestriction, getPetCare, listCashGifts } from './gifts';
 
 // The rules that the will states in words. Each function returns `[{taker, weight}]`.
@@ -10,12 +11,14 @@ const HOMESTEAD_HEIRS = { kind: 'homestead_heirs', personId: null };
 const UNDETERMINED = { kind: 'undetermined', personId: null };
 
 /** Returns who takes the share of `personId`, or null when it passes to the other shares. */
-function resolveTaker({ answers, peopleById }, personId, lapseRule = answers.lapseRule) {
+function resolveTaker(context, personId, lapseRule = context.answers.lapseRule) {
+  const { plan, peopleById, currentDate } = context;
   const person = peopleById.get(personId);
   if (!person) return null;
   if (!person.isDeceased) return { kind: 'person', personId };
-  const passesToDescendants =
-    (lapseRule ?? DEFAULT_LAPSE_RULE) === 'descendants' && person.relationship !== 'charity';
+  // The plan holds no family tree, so an adult is assumed to leave descendants and a minor none.
+  const hasDescendants = person.relationship !== 'charity' && !isMinor(person, plan, currentDate);
+  const passesToDescendants = hasDescendants && (lapseRule ?? DEFAULT_LAPSE_RULE) === 'descendants';
   return passesToDescendants ? { kind: 'descendants', personId } : null;
 }
 

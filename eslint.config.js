@@ -3,7 +3,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const i18next = require('eslint-plugin-i18next');
 const globals = require('globals');
 
-const TEST_FILES = ['**/*.test.js', 'test/**'];
+const TEST_FILES = ['**/*.test.js', 'test/**', 'dev/benchmark/screens/**'];
 
 const DEV_IMPORTS = {
   group: ['**/dev/**', '**/test/**'],

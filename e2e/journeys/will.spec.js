@@ -83,7 +83,7 @@ test('a new user goes from Welcome to a downloaded will', async ({ page }) => {
   expect(text).toContain('“Lake cabin” to Mia Moreno (my child).');
   expect(text).toContain('$2,500 to Leo Moreno (my child)');
   expect(text).toContain('I give my entire residuary estate to David Moreno (my spouse).');
-  expect(text).toContain('If David Moreno does not survive me by 30 days');
+  expect(text).toContain('If David Moreno (my spouse) does not survive me by 30 days');
   expect(text).toContain("Ștefan O'Brien-Nguyễn (my sibling) as guardian");
   expect(text).toContain('David Moreno (my spouse) as personal representative');
   expect(text).toContain('Songs & stories, <no> speeches.');

@@ -10,7 +10,7 @@ export function ScreenIntro({ title, message }) {
       <Text role="heading" variant="display">
         {title}
       </Text>
-      <Text color="secondaryText">{message}</Text>
+      {message ? <Text color="secondaryText">{message}</Text> : null}
     </View>
   );
 }

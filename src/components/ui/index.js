@@ -17,7 +17,7 @@ export { ModalVisibilityContext } from './ModalLayer';
 export { Notice } from './Notice';
 export { ProgressRing } from './ProgressRing';
 export { RiseIn } from './RiseIn';
-export { ScrollArea } from './ScrollArea';
+export { ScrollArea, useScrollToView } from './ScrollArea';
 export { SearchField } from './SearchField';
 export { SegmentedControl } from './SegmentedControl';
 export { Selectable } from './Selectable';

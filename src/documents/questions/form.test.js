@@ -70,6 +70,12 @@ describe('residue', () => {
     expect(wizard.context.answers.contingentShares).toEqual(contingentShares);
   });
 
+  it('refuses a beneficiary as their own only backup', () => {
+    const values = { preset: 'custom', shares: buildShares({ david: '100' }) };
+
+    expect(getErrorKey(openWizard('will', family, 'contingent'), values)).toBe('backupRepeated');
+  });
+
   it('refuses a custom split under 100%', () => {
     const values = { preset: 'custom', shares: buildShares({ ana: '60' }) };
 
@@ -90,8 +96,8 @@ describe('people', () => {
 
   it('offers no minor, charity or first choice as a backup executor', () => {
     expect(listOptionValues(openWizard('will', family, 'alternateExecutor'))).toEqual([
-      'ana',
       'carmen',
+      'ana',
     ]);
   });
 

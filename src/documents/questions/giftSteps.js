@@ -4,6 +4,7 @@ import { formatPercent } from '../../lib/allocations';
 import { optionalAmountSchema } from '../../lib/fieldSchemas';
 import { formatAmountInput } from '../../lib/money';
 import { getShortName } from '../../lib/names';
+import { isMinor } from '../shared/people';
 import {
   canBequeathAsset,
   getPetCare,
@@ -124,9 +125,9 @@ export const petsStep = {
     createPersonField({
       name: 'caretakerId',
       isOptional: true,
-      listOptions: ({ plan }) =>
+      listOptions: ({ plan, currentDate }) =>
         plan.beneficiaries
-          .filter((person) => !person.isDeceased)
+          .filter((person) => !person.isDeceased && !isMinor(person, plan, currentDate))
           .map((person) => ({ value: person.id, person })),
       getStoredId: ({ answers }) => getPetCare(answers)?.caretakerId ?? null,
     }),

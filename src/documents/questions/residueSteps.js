@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { completeSharesSchema } from '../../lib/shareForm';
 import { listBeneficiaryIds } from '../will/gifts';
 import { filterLivingRows, listLivingPeople } from './context';
@@ -38,10 +40,9 @@ function hasPresetBackups(context) {
 /** Returns the stored backups, or undefined if the contingent step must ask again. */
 function getRetainedBackups(context, residuaryShares) {
   const { contingentShares } = context.answers;
-  if (hasPresetBackups(context)) return undefined;
-  const wereEffective = canBackupsInherit(contingentShares, context.answers.residuaryShares);
-  const areEffective = canBackupsInherit(contingentShares, residuaryShares);
-  return wereEffective && !areEffective ? undefined : contingentShares;
+  const isRetained =
+    !hasPresetBackups(context) && canBackupsInherit(contingentShares, residuaryShares);
+  return isRetained || contingentShares?.length === 0 ? contingentShares : undefined;
 }
 
 export const residueStep = {
@@ -96,7 +97,16 @@ export const contingentStep = {
         return (findContingentPreset(context) ?? CUSTOM_OPTION).value;
       },
     }),
-    createSharesField('contingentShares'),
+    {
+      ...createSharesField('contingentShares'),
+      getSchema: ({ answers }) =>
+        completeSharesSchema.pipe(
+          z.custom(
+            (shares) => canBackupsInherit(shares, answers.residuaryShares),
+            'backupRepeated',
+          ),
+        ),
+    },
   ],
   answerNames: ['contingentShares'],
   buildAnswers(values, context) {

@@ -45,5 +45,11 @@ export function Explanation({ context, step }) {
 }
 
 const styles = StyleSheet.create({
-  link: { alignSelf: 'flex-start', maxWidth: '100%', gap: SPACING.sm },
+  link: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    gap: SPACING.sm,
+    marginTop: -SPACING.lg,
+    marginBottom: -SPACING.xs,
+  },
 });

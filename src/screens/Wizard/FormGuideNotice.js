@@ -8,7 +8,6 @@ export function FormGuideNotice({ context: { offer, terms } }) {
   if (offer.kind !== 'official_form_guide') return null;
   return (
     <Notice
-      tone="accent"
       icon="information-circle"
       title={t('formGuide.title', terms)}
       message={t('formGuide.message')}

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { StackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { Badge, Button, Notice, Text } from '../../components/ui';
+import { ScreenIntro } from '../../components/ScreenIntro';
+import { Badge, Button, Notice } from '../../components/ui';
 import { FormGuideNotice } from './FormGuideNotice';
 import { OutcomeList } from './OutcomeList';
 
@@ -26,9 +27,7 @@ export function LockedReview({ context }) {
       }
       footer={<Button icon="lock-open" label={t('locked.action')} onPress={openPaywall} />}
     >
-      <Text role="heading" variant="display">
-        {t('review.title')}
-      </Text>
+      <ScreenIntro title={t('review.title')} />
       <Notice icon="lock-closed" title={t('locked.title')} message={t('locked.message')} />
       <FormGuideNotice context={context} />
       <OutcomeList context={context} />

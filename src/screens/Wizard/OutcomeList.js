@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListCard, ListItem, Text } from '../../components/ui';
+import { ListCard } from '../../components/ui';
 import { listOutcomes } from '../../documents/questions';
+import { ActionRow } from './ActionRow';
 import { useWizardText } from './useWizardText';
 
 /** What the document says, one outcome per row. Without `onChangeStep(stepId)` it is read-only. */
@@ -12,20 +13,14 @@ export function OutcomeList({ context, onChangeStep }) {
   return (
     <ListCard>
       {listOutcomes(context).map(({ key, stepId, icon, title, detail, isEmpty }) => (
-        <ListItem
+        <ActionRow
           key={key}
           icon={isEmpty ? `${icon}-outline` : icon}
           tone={isEmpty ? 'neutral' : 'accent'}
           title={formatText(title)}
           subtitle={formatText(detail)}
           onPress={onChangeStep && (() => onChangeStep(stepId))}
-          trailing={
-            onChangeStep && (
-              <Text variant="label" color="accent">
-                {isEmpty ? t('review.add') : t('review.change')}
-              </Text>
-            )
-          }
+          actionLabel={onChangeStep && (isEmpty ? t('review.add') : t('review.change'))}
         />
       ))}
     </ListCard>

@@ -37,6 +37,7 @@ export function QuestionStep({ context, position, onMove }) {
   const step = getStep(context.type, position.stepId);
   const form = useStepForm(step, context);
   const fields = listVisibleFields(step, form.context, form.values);
+  const hasUnsavedInput = form.saveStatus !== 'saved';
   const previousPosition = getPreviousPosition(context, position);
 
   const stepText = getStepText(step, form.context);
@@ -57,7 +58,7 @@ export function QuestionStep({ context, position, onMove }) {
 
   // Unlike Next, this does not accept a suggested answer.
   const [leaveStep] = useAsyncAction((nextPosition) =>
-    onMove(nextPosition, form.saveStatus === 'saved' ? undefined : form.getAnswers()),
+    onMove(nextPosition, hasUnsavedInput ? form.getAnswers() : undefined),
   );
 
   function openRelatedStep() {
@@ -78,6 +79,7 @@ export function QuestionStep({ context, position, onMove }) {
       ))}
     >
       <ScreenIntro title={title} message={description} />
+      <Explanation context={context} step={step} />
       {!previousPosition && <FormGuideNotice context={context} />}
       {fields.map((field) => (
         <QuestionField
@@ -86,15 +88,15 @@ export function QuestionStep({ context, position, onMove }) {
           step={step}
           field={field}
           control={form.control}
+          hasUnsavedInput={hasUnsavedInput}
         />
       ))}
       {relatedStepLabel && (
-        <Button variant="tinted" label={relatedStepLabel} onPress={openRelatedStep} />
+        <Button variant="outlined" label={relatedStepLabel} onPress={openRelatedStep} />
       )}
       {listStepFindings(step, context).map((finding, index) => (
         <StepFinding key={index} context={context} finding={finding} />
       ))}
-      <Explanation context={context} step={step} />
     </WizardFrame>
   );
 }

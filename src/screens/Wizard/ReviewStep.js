@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { FindingNotice } from '../../components/FindingNotice';
+import { ScreenIntro } from '../../components/ScreenIntro';
 import { FieldError, Notice, Text } from '../../components/ui';
 import {
   createChangePosition,
@@ -83,9 +84,7 @@ export function ReviewStep({ context, position, onMove }) {
         onPress: createDocument,
       }}
     >
-      <Text role="heading" variant="display">
-        {t('review.title')}
-      </Text>
+      <ScreenIntro title={t('review.title')} />
       {findings.map((finding, index) => (
         <FindingNotice key={index} finding={finding} type={type} onFixStep={changeStep} />
       ))}

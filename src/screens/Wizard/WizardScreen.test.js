@@ -52,7 +52,7 @@ describe('saving', () => {
 
     await restartWizard(context);
 
-    expectHeading('Who should raise them if Ana can’t?');
+    expectHeading('Who should step in if Ana can’t?');
     expectChosen(/Carmen Ruiz/);
     await pressNext();
     expectHeading('Who should carry out your will?');

@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, ChoiceCard, RowContent, Text } from '../../../components/ui';
+import { Button, ChoiceCard, ListCard, Text } from '../../../components/ui';
 import { ASSET_TYPE_ICONS } from '../../../constants/icons';
 import { listAssetOptions } from '../../../documents/questions';
+import { ActionRow } from '../ActionRow';
 import { useWizardText } from '../useWizardText';
 import { toggleValue } from './OptionControls';
 
@@ -52,17 +53,14 @@ export function BequestsControl({ context, field, value, onChange }) {
         />
       ))}
       {otherOptions.map((option) => (
-        <Card key={option.value} onPress={() => openAssetEditor(option.value)}>
-          <RowContent
+        <ListCard key={option.value}>
+          <ActionRow
             tone="neutral"
-            trailing={
-              <Text variant="label" color="accent">
-                {t('gifts.editAsset')}
-              </Text>
-            }
+            actionLabel={t('gifts.editAsset')}
+            onPress={() => openAssetEditor(option.value)}
             {...getContent(option)}
           />
-        </Card>
+        </ListCard>
       ))}
       <Button
         variant="dashed"

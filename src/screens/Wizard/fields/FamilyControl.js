@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PersonAvatar } from '../../../components/PersonAvatar';
 import { PersonSheet } from '../../../components/people';
-import { Button, IconButton, ListCard, ListItem, Notice, Text } from '../../../components/ui';
+import { Button, IconButton, ListCard, Text } from '../../../components/ui';
 import { SPACING } from '../../../constants/theme';
 import { getMissingRelationship, listFamilyMembers } from '../../../documents/questions';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -12,6 +12,7 @@ import { isChildOrStepchild } from '../../../lib/beneficiaryForm';
 import { calculateAge } from '../../../lib/dates';
 import { layout } from '../../../styles/layout';
 import { useBeneficiaryDeletion } from '../../Beneficiaries/useBeneficiaryDeletion';
+import { ActionRow } from '../ActionRow';
 
 const CHILD_RELATIONSHIPS = ['child', 'stepchild'];
 const DECEASED_CHILD = { fullName: '', relationship: 'child', isDeceased: true };
@@ -29,11 +30,11 @@ function FamilyMember({ person, currentDate, onEdit, onDelete }) {
 
   const detail = getDetail();
   return (
-    <ListItem
+    <ActionRow
       leading={<PersonAvatar beneficiary={person} />}
       title={name}
       subtitle={detail ? t('wizard:personDetail', { relationship, detail }) : relationship}
-      trailing={
+      action={
         <View style={styles.actions}>
           <IconButton
             icon="create-outline"
@@ -70,7 +71,7 @@ export function FamilyControl({ context: { plan, currentDate } }) {
   const renderAddButton = (relationship) => (
     <Button
       key={relationship}
-      variant={relationship === missingRelationship ? 'tinted' : 'dashed'}
+      variant={relationship === missingRelationship ? 'outlined' : 'dashed'}
       icon="add"
       label={t(`family.add.${relationship}`)}
       onPress={() => setSheetProps({ relationship })}
@@ -99,14 +100,15 @@ export function FamilyControl({ context: { plan, currentDate } }) {
           {t('family.empty')}
         </Text>
       )}
-      <Notice
-        tone="accent"
-        icon="flower"
-        title={t('family.deceasedChild.title')}
-        message={t('family.deceasedChild.message')}
-        actionLabel={t('family.deceasedChild.action')}
-        onPress={addDeceasedChild}
-      />
+      <ListCard>
+        <ActionRow
+          icon="leaf"
+          title={t('family.deceasedChild.title')}
+          subtitle={t('family.deceasedChild.message')}
+          actionLabel={t('family.deceasedChild.action')}
+          onPress={addDeceasedChild}
+        />
+      </ListCard>
       {sheetProps && <PersonSheet {...sheetProps} onSaved={closeSheet} onClose={closeSheet} />}
     </>
   );

@@ -1,7 +1,9 @@
+import { useRef } from 'react';
+
 import { AmountField } from '../../../components/AmountField';
 import { FormField } from '../../../components/FormField';
 import { SharesEditor } from '../../../components/people';
-import { Card, DateField, TextField } from '../../../components/ui';
+import { Card, DateField, TextField, useScrollToView } from '../../../components/ui';
 import { useWizardText } from '../useWizardText';
 
 /** Returns `{[name]: text}` for the texts of `field` that `names` lists. */
@@ -10,11 +12,29 @@ function useFieldTexts({ context, step, field }, names) {
   return Object.fromEntries(names.map((name) => [name, formatText(step, `${field.name}.${name}`)]));
 }
 
-function InputCard({ question: { control, field }, ...props }) {
+/** A card below a list of answers can be off screen. `shouldScroll` scrolls to it on mount. */
+function FieldCard({ shouldScroll, children }) {
+  const cardRef = useRef(null);
+  const shouldScrollRef = useRef(shouldScroll);
+  const scrollToView = useScrollToView();
+
+  function handleLayout() {
+    if (shouldScrollRef.current) scrollToView(cardRef.current);
+    shouldScrollRef.current = false;
+  }
+
   return (
-    <Card>
-      <FormField control={control} name={field.name} {...props} />
+    <Card ref={cardRef} onLayout={handleLayout}>
+      {children}
     </Card>
+  );
+}
+
+function InputCard({ question, ...props }) {
+  return (
+    <FieldCard shouldScroll={question.hasUnsavedInput}>
+      <FormField control={question.control} name={question.field.name} {...props} />
+    </FieldCard>
   );
 }
 
@@ -45,8 +65,8 @@ export function DateControl(question) {
 export function SharesControl(question) {
   const texts = useFieldTexts(question, ['title', 'emptyMessage']);
   return (
-    <Card>
+    <FieldCard shouldScroll>
       <SharesEditor control={question.control} name={question.field.name} {...texts} />
-    </Card>
+    </FieldCard>
   );
 }

@@ -1,19 +1,20 @@
 import { createContext, useContext } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { createThemedStyles } from '../../styles/theming';
 
 /**
- * False while the app is covered for privacy: a Modal is a separate window above any cover. A hidden
- * Modal unmounts its content, so a form's state belongs to the component that renders the sheet.
+ * A Modal is a separate window above any privacy cover, so it hides itself. `transparent` keeps its
+ * content mounted, with the focus and the scroll position. `closed` unmounts the content, so a
+ * form's state belongs to the component that renders the sheet.
  */
-export const ModalVisibilityContext = createContext(true);
+export const ModalVisibilityContext = createContext('visible');
 
-/** A modal over a scrim, open while mounted. Android back and a tap on the scrim call `onClose`. */
+/** A modal, open while mounted. Android back, VoiceOver's escape and the scrim call `onClose`. */
 export function ModalLayer({ label, onClose, children }) {
   const styles = useStyles();
-  const isVisible = useContext(ModalVisibilityContext);
+  const visibility = useContext(ModalVisibilityContext);
   const isMotionReduced = useReducedMotion();
 
   return (
@@ -22,7 +23,7 @@ export function ModalLayer({ label, onClose, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      visible={isVisible}
+      visible={visibility !== 'closed'}
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
@@ -32,11 +33,19 @@ export function ModalLayer({ label, onClose, children }) {
         onPress={onClose}
         style={[StyleSheet.absoluteFill, styles.scrim]}
       />
-      {children}
+      <View
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={[styles.content, visibility === 'transparent' && styles.transparent]}
+      >
+        {children}
+      </View>
     </Modal>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   scrim: { backgroundColor: colors.scrim },
+  content: { flex: 1, pointerEvents: 'box-none' },
+  transparent: { opacity: 0 },
 }));

@@ -32,10 +32,7 @@ export function Sheet({ title, onClose, isTall, header, footer, children }) {
         keyboardVerticalOffset={-insets.bottom}
         style={styles.container}
       >
-        <RiseIn
-          onAccessibilityEscape={onClose}
-          style={[layout.column, styles.sheet, isTall && layout.fill, insetStyle]}
-        >
+        <RiseIn style={[layout.column, styles.sheet, isTall && layout.fill, insetStyle]}>
           <View style={styles.header}>
             <View style={layout.row}>
               <Text role="heading" variant="heading" style={layout.fill}>

@@ -43,15 +43,21 @@ function useAppSwitcherPrivacy() {
   }, [appSwitcher, isSignedIn]);
 }
 
+// The app switcher's blur on iOS covers the root view but not a Modal. iOS is also inactive during
+// its paste and AutoFill prompts, whose text needs the focused input to stay mounted.
+function getModalVisibility(isLocked, isInactive) {
+  if (isLocked) return 'closed';
+  return isInactive ? 'transparent' : 'visible';
+}
+
 /** Hides `children` while the app is locked. They stay mounted, so that typed text survives. */
 export function LockGate({ children }) {
   const isLocked = useSelector(selectIsLocked);
   const isInactive = useAppStateTracking();
   useAppSwitcherPrivacy();
 
-  // The app switcher's blur on iOS covers the root view but not a Modal.
   return (
-    <ModalVisibilityContext value={!isLocked && !isInactive}>
+    <ModalVisibilityContext value={getModalVisibility(isLocked, isInactive)}>
       <View
         aria-hidden={isLocked}
         collapsable={false}

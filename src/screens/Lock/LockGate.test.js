@@ -131,16 +131,35 @@ it('does not lock when iOS only makes the app inactive', async () => {
   expect(queryLockScreen()).not.toBeOnTheScreen();
 });
 
-it.each([
-  ['locked', ['background', 'active']],
-  ['in the app switcher', ['inactive']],
-])('removes an open sheet while %s', async (description, appStates) => {
-  await navigateTo('ProfileEdit');
-  await pressButton(/^State or region/);
+describe('an open sheet', () => {
+  const queryOption = () => screen.queryByText('Alabama', { includeHiddenElements: true });
 
-  await emitAppStates(...appStates);
+  beforeEach(async () => {
+    await navigateTo('ProfileEdit');
+    await pressButton(/^State or region/);
+  });
 
-  expect(screen.queryByText('Alabama', { includeHiddenElements: true })).not.toBeOnTheScreen();
+  it('is removed while the app is locked', async () => {
+    await emitAppStates('background', 'active');
+
+    expect(queryOption()).not.toBeOnTheScreen();
+  });
+
+  it('is invisible in the app switcher', async () => {
+    await emitAppStates('inactive');
+
+    expect(queryOption()).not.toBeVisible();
+  });
+
+  it('keeps its input mounted, with the typed text, through a system prompt', async () => {
+    await fillField('Search', 'Ala');
+    const input = screen.getByLabelText('Search');
+
+    await emitAppStates('inactive', 'active');
+
+    expect(input).toBeOnTheScreen();
+    expect(input).toHaveDisplayValue('Ala');
+  });
 });
 
 it('hides the plan from the app switcher', () => {

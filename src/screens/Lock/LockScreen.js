@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { CenteredScreen } from '../../components/CenteredScreen';
@@ -30,6 +30,11 @@ export function LockScreen() {
   useEffect(() => {
     if (isPromptDue) handlePromptDue();
   }, [isPromptDue]);
+
+  // useAnnouncement is silent while the app is locked.
+  useEffect(() => {
+    if (hasFailed) AccessibilityInfo.announceForAccessibility(t('failed'));
+  }, [hasFailed, t]);
 
   // The keyboard and Android's back button would otherwise act on the hidden screen.
   useEffect(() => {

@@ -1,5 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useContext, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,6 +22,8 @@ export function Screen({ header, footer, isScrollable = true, children }) {
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollAreaRef = useRef(null);
+  useScrollToTop(scrollAreaRef);
 
   const insetStyle = {
     paddingTop: Math.max(insets.top, SPACING.sm),
@@ -37,7 +40,11 @@ export function Screen({ header, footer, isScrollable = true, children }) {
         <SyncBanner />
         {header}
         {isScrollable ? (
-          <ScrollArea footerHeight={footerHeight} contentStyle={contentInsetStyle}>
+          <ScrollArea
+            ref={scrollAreaRef}
+            footerHeight={footerHeight}
+            contentStyle={contentInsetStyle}
+          >
             <RiseIn style={[layout.scrollContent, layout.stack]}>{children}</RiseIn>
           </ScrollArea>
         ) : (

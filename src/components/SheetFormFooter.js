@@ -7,7 +7,7 @@ import { layout } from '../styles/layout';
 import { Button, FieldError, Text } from './ui';
 
 /** Save, or the discard question: a dialog cannot be presented over a sheet on iOS. */
-export function SheetFormFooter({ form }) {
+export function SheetFormFooter({ form, saveLabel }) {
   const { t } = useTranslation();
   useAnnouncement(form.isConfirmingDiscard ? t('discard.title') : null);
 
@@ -17,18 +17,18 @@ export function SheetFormFooter({ form }) {
         <Text variant="title" style={layout.centerText}>
           {t('discard.title')}
         </Text>
-        <View style={layout.row}>
+        <View style={layout.wrap}>
           <Button
             variant="outlined"
             label={t('discard.cancel')}
             onPress={form.cancelDiscard}
-            style={layout.fill}
+            style={layout.half}
           />
           <Button
             variant="danger"
             label={t('discard.confirm')}
             onPress={form.confirmDiscard}
-            style={layout.fill}
+            style={layout.half}
           />
         </View>
       </>
@@ -37,7 +37,7 @@ export function SheetFormFooter({ form }) {
   return (
     <>
       <FieldError error={form.saveError && getErrorMessage(form.saveError)} />
-      <Button label={t('save')} isLoading={form.isSaving} onPress={form.submitForm} />
+      <Button label={saveLabel ?? t('save')} isLoading={form.isSaving} onPress={form.submitForm} />
     </>
   );
 }

@@ -10,7 +10,7 @@ import { layout } from '../styles/layout';
 import { createThemedStyles } from '../styles/theming';
 import { Icon, Text } from './ui';
 
-const FAILURE_ICONS = { offline: 'cloud-offline', storage: 'warning' };
+const FAILURE_ICONS = { offline: 'cloud-offline', storage: 'warning', unexpected: 'warning' };
 
 export function SyncBanner() {
   const { t } = useTranslation();

@@ -66,6 +66,7 @@ const lightTheme = {
     brandGlow: '#2B538C',
     paper: '#FFFFFF',
     scrim: 'rgba(12, 26, 48, 0.5)',
+    scrollEdge: 'rgba(26, 76, 138, 0.2)',
   },
   gradients: {
     backdrop: ['#EEF4FC', '#DDE8F6'],
@@ -73,6 +74,7 @@ const lightTheme = {
     danger: ['#C4323D', '#A82430'],
     hero: ['#2C68B0', '#143A69'],
     brand: ['#102C52', '#20569A'],
+    scrollEdge: ['rgba(26, 76, 138, 0.12)', 'rgba(26, 76, 138, 0)'],
   },
   personColors: [
     '#2468BE',
@@ -127,6 +129,7 @@ const darkTheme = {
     brandGlow: '#6B270E',
     paper: '#FFFFFF',
     scrim: 'rgba(0, 0, 0, 0.7)',
+    scrollEdge: 'rgba(255, 255, 255, 0.14)',
   },
   gradients: {
     backdrop: ['#0B0908', '#040303'],
@@ -134,6 +137,7 @@ const darkTheme = {
     danger: ['#C4323D', '#A82430'],
     hero: ['#2A1A13', '#131010'],
     brand: ['#43190B', '#0B0908'],
+    scrollEdge: ['rgba(0, 0, 0, 0.6)', 'rgba(0, 0, 0, 0)'],
   },
   personColors: [
     '#6BA8F2',

@@ -1,13 +1,22 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import {
   createTestContext,
+  fillField,
   flushUpdates,
   launchApp,
+  navigateTo,
   openTab,
   pressButton,
   renderApp,
 } from '../../test/renderApp';
+
+async function setReachable({ server, services }, isReachable) {
+  server.isReachable = isReachable;
+  services.network.emitChange();
+  await flushUpdates();
+}
 
 it('shows the five tabs to a signed-in planner', async () => {
   await renderApp();
@@ -33,13 +42,16 @@ it('opens from device storage when the server is unreachable', async () => {
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
 });
 
-describe('offline banner', () => {
-  async function setReachable({ server, services }, isReachable) {
-    server.isReachable = isReachable;
-    services.network.emitChange();
-    await flushUpdates();
-  }
+it('scrolls to the top when the selected tab is pressed', async () => {
+  await renderApp();
+  ScrollView.prototype.scrollTo.mockClear();
 
+  await openTab('Home');
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0 });
+});
+
+describe('offline banner', () => {
   it('appears when the connection is lost', async () => {
     const context = await renderApp();
 
@@ -75,4 +87,37 @@ it('recovers when device storage is readable on the second attempt', async () =>
   await pressButton('Reopen Heirwell');
 
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+describe('after a render error', () => {
+  let context;
+
+  beforeEach(async () => {
+    context = await renderApp();
+    context.server.isReachable = false;
+    await navigateTo('ProfileEdit');
+    await fillField('Full legal name', 'Nora Moreno');
+    await pressButton('Save');
+
+    context.services.DatePicker = () => {
+      throw new Error('Render failed');
+    };
+    await navigateTo('ProfileEdit');
+    // React logs every error that a boundary catches.
+    const consoleSpy = jest.spyOn(console, 'error').mockImplementation();
+    await pressButton(/^Date of birth/);
+    consoleSpy.mockRestore();
+  });
+
+  it('reopens on Home with the record that was saved offline', async () => {
+    await pressButton('Reopen Heirwell');
+
+    expect(screen.getByRole('heading', { name: 'Hello, Nora' })).toBeOnTheScreen();
+  });
+
+  it('still syncs the pending record', async () => {
+    await setReachable(context, true);
+
+    expect(context.listServerRecords('profile')).toMatchObject([{ legalName: 'Nora Moreno' }]);
+  });
 });

@@ -43,6 +43,12 @@ export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
   const insetStyle = { paddingBottom: Math.max(insets.bottom, SPACING.sm) };
 
+  function openTab(key, name) {
+    // useScrollToTop listens for this event.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <View style={[styles.bar, insetStyle]}>
       <View role="tablist" style={[layout.column, styles.tabs]}>
@@ -51,7 +57,7 @@ export function TabBar({ state, navigation, insets }) {
             key={key}
             name={name}
             isSelected={state.index === index}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => openTab(key, name)}
           />
         ))}
       </View>

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useState } from 'react';
+import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
 
@@ -25,7 +25,7 @@ function Dialog({ icon, tone, title, message, cancelLabel, actions, onResult }) 
   const { t } = useTranslation();
   const styles = useStyles();
   const isStacked = actions.length > 1;
-  const buttonStyle = !isStacked && styles.inlineButton;
+  const buttonStyle = !isStacked && layout.half;
   const cancelButton = (
     <Button
       variant="outlined"
@@ -75,6 +75,9 @@ export function DialogProvider({ children }) {
     return new Promise((resolve) => setRequest({ options, resolve }));
   }, []);
 
+  // A dialog that another replaces counts as canceled, or its caller would wait forever.
+  useEffect(() => () => request?.resolve(null), [request]);
+
   function handleResult(result) {
     setRequest(null);
     request.resolve(result);
@@ -101,5 +104,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   content: { alignItems: 'center', gap: SPACING.md, padding: SPACING.xl },
   actions: { alignSelf: 'stretch', marginTop: SPACING.sm },
-  inlineButton: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
 }));

@@ -9,12 +9,15 @@ import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useIsTextLarge';
 
 /** An icon tile or `leading` element, a title with optional lines below, and `trailing`. */
 export function RowContent({ icon, tone, leading, title, subtitle, trailing, children }) {
+  const isTextLarge = useIsTextLarge();
+  const decoration = icon ? <IconTile icon={icon} tone={tone} /> : leading;
   return (
     <View style={layout.row}>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {!isTextLarge && decoration}
       <View style={layout.fill}>
         <Text variant="title">{title}</Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}

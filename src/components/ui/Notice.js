@@ -6,6 +6,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useTintStyles } from './tints';
+import { useIsTextLarge } from './useIsTextLarge';
 
 /** A tinted message. With `actionLabel` and `onPress`, the whole notice is the button. */
 export function Notice({
@@ -18,14 +19,15 @@ export function Notice({
   ...props
 }) {
   const tintStyles = useTintStyles();
+  const isTextLarge = useIsTextLarge();
   const Container = props.onPress ? Touchable : View;
   const textProps = { maxFontSizeMultiplier };
 
   return (
     <Container style={[layout.row, styles.notice, tintStyles[tone]]} {...props}>
-      <Icon name={icon} size={22} color={tone} />
+      {!isTextLarge && <Icon name={icon} size={22} color={tone} />}
       <View style={[layout.fill, layout.wrap]}>
-        <View style={styles.text}>
+        <View style={[styles.text, isTextLarge && styles.fullWidth]}>
           {title ? (
             <Text variant="title" {...textProps}>
               {title}
@@ -51,4 +53,5 @@ const styles = StyleSheet.create({
   notice: { paddingHorizontal: 14, paddingVertical: SPACING.md, borderRadius: RADIUS.button },
   // The action wraps below the text once the text would be narrower than this basis.
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  fullWidth: { flexBasis: '100%' },
 });

@@ -32,4 +32,6 @@ export { Text } from './Text';
 export { TextField } from './TextField';
 export { showErrorToast, showToast, ToastContainer } from './Toast';
 export { Touchable } from './Touchable';
+export { useIsTextLarge } from './useIsTextLarge';
 export { usePersonFill } from './usePersonFill';
+export { VirtualList } from './VirtualList';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { StackHeader } from '../../components/Header';
@@ -29,7 +29,7 @@ function ExportActions() {
         isLoading={isSharing}
         disabled={isDownloading}
         onPress={shareExport}
-        style={styles.action}
+        style={layout.half}
       />
       <Button
         icon="download-outline"
@@ -37,7 +37,7 @@ function ExportActions() {
         isLoading={isDownloading}
         disabled={isSharing}
         onPress={downloadExport}
-        style={styles.action}
+        style={layout.half}
       />
     </View>
   );
@@ -72,7 +72,3 @@ export function ExportScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { flexGrow: 1 },
-});

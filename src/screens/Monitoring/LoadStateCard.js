@@ -4,7 +4,7 @@ import { Button, IconTile, Spinner, StateCard } from '../../components/ui';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { getErrorMessage } from '../../locales/i18n';
 
-/** Stands in for server data that is loading, or that failed to load with `error`. */
+/** The placeholder for server data that is loading, or that failed to load with `error`. */
 export function LoadStateCard({ error, onRetry }) {
   const { t } = useTranslation('monitoring');
   const [retryLoad, isRetrying] = useAsyncAction(onRetry);

@@ -10,7 +10,11 @@ import { RunningView } from './RunningView';
 import { SetupView } from './SetupView';
 import { TriggeredView } from './TriggeredView';
 
-const SYNC_ERRORS = { offline: { code: 'unreachable' }, storage: { code: 'storage_failed' } };
+const SYNC_ERRORS = {
+  offline: { code: 'unreachable' },
+  storage: { code: 'storage_failed' },
+  unexpected: { code: 'unknown' },
+};
 
 export function MonitoringScreen() {
   const dispatch = useDispatch();

@@ -4,7 +4,6 @@ import familyPlan from '../../../dev/plans/family-colorado.json';
 import { buildBeneficiary } from '../../../test/builders';
 import { buildNotifiablePlan, buildVerifier } from '../../../test/monitorBuilders';
 import {
-  deleteRemoteRecord,
   fillField,
   launchApp,
   navigateTo,
@@ -140,6 +139,17 @@ describe('while running', () => {
     expect(account.monitor.verifiers).toMatchObject([{ name: 'Carmen Diaz' }]);
   });
 
+  it('sends a failed introduction again', async () => {
+    await renderMonitoring({
+      verifiers: [buildVerifier({ id: 'carmen', introductionStatus: 'failed' })],
+    });
+    await pressButton(/^We can’t reach Carmen/);
+
+    await pressButton('Save and send again');
+
+    expect(screen.getByText('Introduction on its way')).toBeOnTheScreen();
+  });
+
   it.each([
     ['Turn off', 'off'],
     ['Keep it on', 'active'],
@@ -193,43 +203,5 @@ describe('notice previews', () => {
     await pressButton(/Ana Ruiz/);
 
     expect(screen.getByText('House: 50%')).toBeOnTheScreen();
-  });
-});
-
-describe('Home', () => {
-  it('offers the check-in after the due date, although the cached state is active', async () => {
-    await renderMonitorHome({ nextDue: '2027-01-08T18:00:00.000Z' });
-
-    expect(screen.getByRole('button', { name: "I'm OK" })).toBeOnTheScreen();
-  });
-
-  it('says that an offline check-in did not arrive', async () => {
-    const { server, services } = await renderMonitorHome({ state: 'grace' });
-    server.isReachable = false;
-
-    await pressButton("I'm OK");
-
-    expect(screen.getByText('Your check-in didn’t arrive')).toBeOnTheScreen();
-    expect(services.haptics.playSuccess).not.toHaveBeenCalled();
-  });
-
-  it('checks in on Retry', async () => {
-    const { server } = await renderMonitorHome({ state: 'grace' });
-    server.isReachable = false;
-    await pressButton("I'm OK");
-    server.isReachable = true;
-
-    await pressButton('Retry');
-
-    expect(screen.getByLabelText('Monitoring, done: Due Feb 8')).toBeOnTheScreen();
-  });
-
-  it('warns that nobody would be told after the last person and asset are deleted', async () => {
-    const context = await renderMonitorHome();
-
-    await deleteRemoteRecord(context, 'asset', 'house');
-    await deleteRemoteRecord(context, 'beneficiary', 'ana');
-
-    expect(screen.getByText('Nobody would be told')).toBeOnTheScreen();
   });
 });

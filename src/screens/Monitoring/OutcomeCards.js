@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Card, ListCard, ListItem, RowContent } from '../../components/ui';
+import { ListCard, ListItem, RowContent } from '../../components/ui';
 import { formatShortDate } from '../../lib/dates';
 import { formatVerifierNames } from '../../lib/monitor';
 import { TitledCard } from './TitledCard';
@@ -61,19 +61,5 @@ export function OutcomeCards({ monitor }) {
         />
       </ListCard>
     </>
-  );
-}
-
-export function EmergencyNotice() {
-  const { t } = useTranslation('monitoring');
-  return (
-    <Card>
-      <RowContent
-        icon="medkit"
-        tone="neutral"
-        title={t('emergency.title')}
-        subtitle={t('emergency.message')}
-      />
-    </Card>
   );
 }

@@ -7,8 +7,9 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { formatVerifierNames } from '../../lib/monitor';
 import { enableMonitoring } from '../../redux/monitorThunks';
 import { layout } from '../../styles/layout';
+import { EmergencyNotice } from './EmergencyNotice';
 import { MonitoringFrame } from './MonitoringFrame';
-import { EmergencyNotice, OutcomeCards } from './OutcomeCards';
+import { OutcomeCards } from './OutcomeCards';
 import { PrerequisitesCard } from './PrerequisitesCard';
 import { PulseIllustration } from './PulseIllustration';
 import { GraceControl, IntervalControl } from './ScheduleControls';
@@ -48,8 +49,8 @@ function EnableButton({ monitor }) {
     else showErrorToast(error);
   }
 
-  const [enable, isEnabling] = useAsyncAction(handlePress, handleError);
-  return <Button label={t('enable.action')} isLoading={isEnabling} onPress={enable} />;
+  const [requestEnable, isEnabling] = useAsyncAction(handlePress, handleError);
+  return <Button label={t('enable.action')} isLoading={isEnabling} onPress={requestEnable} />;
 }
 
 export function SetupView({ monitor }) {

@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { SheetFormFooter } from '../../components/SheetFormFooter';
-import { Button, ListItem, Sheet, showToast, Text } from '../../components/ui';
+import { Button, ListItem, Notice, Sheet, showToast, Text } from '../../components/ui';
 import { canServeAsFiduciary } from '../../documents';
 import { useSheetForm } from '../../hooks/useSheetForm';
 import { createVerifierSchema, getVerifierFormValues } from '../../lib/verifierForm';
@@ -35,6 +35,8 @@ export function VerifierSheet({ verifier, onClose }) {
   const candidates = useCandidates(otherVerifiers);
   const [isPicking, setIsPicking] = useState(!verifier.id && candidates.length > 0);
   const title = verifier.id ? t('verifiers.edit') : t('verifiers.add');
+  // The server sends a failed introduction again whenever a running monitor is saved.
+  const willResend = enabled && verifier.introductionStatus === 'failed';
 
   const form = useSheetForm({
     schema: createVerifierSchema({ accountEmail, smsAvailable, otherVerifiers }),
@@ -81,7 +83,20 @@ export function VerifierSheet({ verifier, onClose }) {
   }
 
   return (
-    <Sheet title={title} onClose={form.requestClose} footer={<SheetFormFooter form={form} />}>
+    <Sheet
+      title={title}
+      onClose={form.requestClose}
+      footer={
+        <SheetFormFooter form={form} saveLabel={willResend ? t('verifiers.resend.action') : null} />
+      }
+    >
+      {willResend && (
+        <Notice
+          tone="danger"
+          title={t('verifiers.resend.title')}
+          message={t('verifiers.resend.message')}
+        />
+      )}
       <VerifierFields control={form.control} smsAvailable={smsAvailable} />
       {verifier.id && (
         <RemoveVerifierButton

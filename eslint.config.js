@@ -19,6 +19,17 @@ const PLATFORM_IMPORTS = {
 };
 const UI_LAYERS = ['screens', 'components', 'navigation', 'hooks'];
 
+const TEXT_PROP = /([lL]abel|[tT]itle|[hH]int|message|placeholder|error|caption|note|description)$/;
+const STRING_LITERAL =
+  ':matches(Literal[value=/[A-Za-z]/], TemplateLiteral[quasis.0.value.raw=/[A-Za-z]/])';
+// i18next/no-literal-string skips JSX inside a prop such as `footer`, and everything outside JSX.
+const LITERAL_TEXT_SELECTORS = [
+  'JSXAttribute JSXText[value=/[A-Za-z]/]',
+  `JSXAttribute JSXAttribute[name.name=${TEXT_PROP}] > ${STRING_LITERAL}`,
+  `Property[key.name=${TEXT_PROP}] > Literal.value[value=/^[A-Z]/]`,
+  `CallExpression[callee.name='showToast'] > ${STRING_LITERAL}:first-child`,
+];
+
 function restrictImports(files, forbiddenLayers, extraPatterns = []) {
   const layerPatterns = forbiddenLayers.map((layer) => ({
     regex: `^(\\.\\./)+${layer}(/|$)`,
@@ -77,13 +88,13 @@ module.exports = defineConfig([
         'error',
         {
           mode: 'jsx-only',
-          'jsx-attributes': {
-            include: ['.*[lL]abel', '.*[tT]itle', '.*[hH]int', 'message', 'placeholder', 'error'],
-          },
+          'jsx-attributes': { include: [TEXT_PROP] },
+          words: { exclude: [/^[^A-Za-z]*$/] },
         },
       ],
       'no-restricted-syntax': [
         'error',
+        { selector: LITERAL_TEXT_SELECTORS.join(', '), message: 'Text comes from src/locales/.' },
         {
           selector: 'JSXAttribute[name.name=/[sS]tyle$/] ObjectExpression',
           message: 'Declare styles in the StyleSheet at the end of the file.',

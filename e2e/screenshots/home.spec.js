@@ -1,8 +1,10 @@
 import omittedChildPlan from '../../dev/plans/blocked-omitted-child.json';
 import familyPlan from '../../dev/plans/family-colorado.json';
-import { buildDocumentInput } from '../../src/documents';
+import { POA_TYPES } from '../../src/lib/nextStep';
 import { buildAsset, buildBeneficiary, buildPlan, buildProfile } from '../../test/builders';
-import { updateAsset } from '../../test/planEdits';
+import { markGenerated, markSigned } from '../../test/generatedPlans';
+import { buildMonitorSettings } from '../../test/monitorBuilders';
+import { updateAsset, updateProfile } from '../../test/planEdits';
 import { createAccount, openSignedInApp } from '../support/accounts';
 import { expect } from '../support/test';
 import { test } from './capture';
@@ -10,15 +12,18 @@ import { test } from './capture';
 const LONG_NAME =
   'Maximiliana Wilhelmina Featherstonehaugh-Cholmondeley de la Santísima Trinidad V';
 
-const [draftWill] = familyPlan.documents;
-const readyWill = {
-  ...draftWill,
-  status: 'ready',
-  generatedAt: familyPlan.exportedAt,
-  pdfFileKey: 'will-1',
-  inputSnapshot: buildDocumentInput('will', familyPlan, new Date().toISOString().slice(0, 10)),
+const readyPlan = markGenerated(familyPlan, 'will');
+const assignedPlan = {
+  ...familyPlan,
+  assets: familyPlan.assets.filter(({ id }) => id !== 'savings'),
 };
-const readyPlan = { ...familyPlan, documents: [readyWill] };
+const signedPlan = ['will', ...POA_TYPES].reduce(
+  (plan, type) => markSigned(markGenerated(plan, type), type),
+  assignedPlan,
+);
+const unassignedAssets = ['Piano', 'Sailboat', 'Coin collection', 'Camper van'].map((name, index) =>
+  buildAsset({ id: `item-${index}`, name, type: 'personal_item' }),
+);
 const longNamePlan = buildPlan({
   profile: buildProfile({ legalName: LONG_NAME }),
   beneficiaries: [buildBeneficiary({ fullName: LONG_NAME })],
@@ -39,6 +44,8 @@ async function openHome(page, plan) {
 const PLANS_BY_STATE = {
   empty: buildPlan(),
   outdated: updateAsset(readyPlan, 'house', { name: 'Lake cabin' }),
+  warnings: { ...signedPlan, assets: [...familyPlan.assets, ...unassignedAssets] },
+  'other-region-moved': updateProfile(signedPlan, { region: 'OTHER' }),
   blocked: {
     ...omittedChildPlan,
     documents: [{ ...omittedChildPlan.documents[0], currentStepId: 'review' }],
@@ -75,4 +82,53 @@ test('Home and Who gets what, long names and no will', async ({ page, captureScr
   await captureScreen('distribution-long-names');
   await page.mouse.wheel(0, 4000);
   await captureScreen('distribution-long-names-scrolled');
+});
+
+test('Home and Who gets what, empty and outside the US', async ({ page, captureScreen }) => {
+  await openHome(page, buildPlan({ profile: buildProfile({ region: 'OTHER' }) }));
+  await captureScreen('home-other-region');
+  await page.getByRole('button', { name: /^Who gets what/ }).click();
+  await captureScreen('distribution-empty');
+});
+
+test('Home, complete', async ({ page, captureScreen }) => {
+  const account = await createAccount(signedPlan);
+  await account.api.putMonitor(buildMonitorSettings());
+  await openSignedInApp(page, account);
+  await page.getByText('All set').waitFor();
+  await captureScreen('home-complete');
+});
+
+test('Home, rejected record and repaired storage', async ({ page, captureScreen }) => {
+  await openHome(page, readyPlan);
+  const { id, ...data } = buildAsset({ id: 'cabin', name: 'Lake cabin' }, { unknown: '100.00' });
+  const rejectedRecord = {
+    type: 'asset',
+    id,
+    data,
+    updatedAt: familyPlan.exportedAt,
+    pending: true,
+  };
+  await page.evaluate((record) => {
+    const userId = JSON.parse(localStorage.getItem('heirwell:v1:device:userId'));
+    const prefix = `heirwell:v1:user:${userId}:record:asset:`;
+    localStorage.setItem(prefix + record.id, JSON.stringify(record));
+    localStorage.setItem(`${prefix}car`, '{');
+  }, rejectedRecord);
+  await page.reload();
+  await page.getByText('Lake cabin didn’t sync').waitFor();
+  await captureScreen('home-sync-problems');
+});
+
+test('failure view', async ({ page, captureScreen }) => {
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (key.startsWith('heirwell')) throw new Error(`Read failed for key=${key}`);
+      return getItem.call(this, key);
+    };
+  });
+  await page.goto('/');
+  await page.getByText('Something went wrong').waitFor();
+  await captureScreen('failure');
 });

@@ -120,6 +120,9 @@ test('warnings, long names and offline', async ({ page, captureScreen }) => {
     verifiers: [{ ...verifier, introductionStatus: 'failed' }],
   }));
   await openMonitoring(page, account);
+  await pressRow(page, /^We can’t reach/);
+  await captureScreen('monitoring-verifier-resend');
+  await pressButton(page, 'Close');
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await pressButton(page, "I'm OK");
   await waitForText(page, 'Last updated');

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { DistributionChart } from '../../components/DistributionChart';
 import { Card, Notice, Text } from '../../components/ui';
 import { useOpenWizard } from '../../hooks/useOpenWizard';
+import { formatEstimate } from '../../lib/estimates';
 import { formatMoney } from '../../lib/money';
 import { selectIsDocumentAvailable } from '../../redux/documentSelectors';
 import { layout } from '../../styles/layout';
@@ -29,7 +30,7 @@ export function DistributionSummary({ distribution: { hasWill, charts, cashShort
         <Card key={currency} style={layout.stack}>
           <View>
             <Text variant="secondary">{t('total', { currency, count: charts.length })}</Text>
-            <Text variant="display">{formatMoney(value, currency)}</Text>
+            <Text variant="display">{formatEstimate({ value, currency })}</Text>
           </View>
           <DistributionChart segments={segments} maxLegendCount={MAX_LEGEND_COUNT} />
         </Card>

@@ -8,6 +8,7 @@ import { Badge, Button, Icon, ListCard, ListItem, Text } from '../../components/
 import { ASSET_TYPE_ICONS } from '../../constants/icons';
 import { SPACING } from '../../constants/theme';
 import { formatPercent } from '../../lib/allocations';
+import { formatEstimate, formatRoundedEstimate } from '../../lib/estimates';
 import { formatMoney } from '../../lib/money';
 import { formatList } from '../../lib/names';
 import { selectAssetsById } from '../../redux/distributionSelectors';
@@ -15,11 +16,7 @@ import { layout } from '../../styles/layout';
 
 const COLLAPSED_ASSET_COUNT = 6;
 
-function formatValues(values) {
-  return values.map(({ value, currency }) => formatMoney(value, currency));
-}
-
-function GiftRow({ icon, description, values, isOutsideWill }) {
+function GiftRow({ icon, description, amounts, isOutsideWill }) {
   const { t } = useTranslation('distribution');
   return (
     <View accessible style={styles.gift}>
@@ -27,7 +24,7 @@ function GiftRow({ icon, description, values, isOutsideWill }) {
       <View style={styles.giftText}>
         <View style={layout.wrap}>
           <Text style={styles.description}>{description}</Text>
-          <Text color="secondaryText">{formatList(formatValues(values))}</Text>
+          <Text color="secondaryText">{formatList(amounts)}</Text>
         </View>
         {isOutsideWill && (
           <View style={layout.wrap}>
@@ -54,7 +51,10 @@ export function RecipientCard({ recipient }) {
         tone="neutral"
         leading={isPerson && <PersonAvatar beneficiary={person} />}
         title={t(`recipient.${kind}`, { name: person?.fullName })}
-        subtitle={totals.length > 0 && t('estimate', { amounts: formatList(formatValues(totals)) })}
+        subtitle={
+          totals.length > 0 &&
+          t('estimate', { amounts: formatList(totals.map(formatRoundedEstimate)) })
+        }
       />
       <View style={styles.gifts}>
         {!isPerson && <Text variant="secondary">{t(`explanation.${kind}`)}</Text>}
@@ -68,7 +68,7 @@ export function RecipientCard({ recipient }) {
                 percent: formatPercent(share.percent),
                 asset: asset.name,
               })}
-              values={share.value ? [share] : []}
+              amounts={share.value ? [formatEstimate(share)] : []}
               isOutsideWill={share.isOutsideWill}
             />
           );
@@ -85,14 +85,14 @@ export function RecipientCard({ recipient }) {
             key={index}
             icon={isForPetCare ? 'paw' : 'cash'}
             description={isForPetCare ? t('petCareGift') : t('cashGift')}
-            values={[{ value: amount, currency }]}
+            amounts={[formatMoney(amount, currency)]}
           />
         ))}
         {residue && (
           <GiftRow
             icon="pie-chart"
             description={t('residue', { percent: formatPercent(residue.percent) })}
-            values={residue.values}
+            amounts={residue.values.map(formatEstimate)}
           />
         )}
       </View>

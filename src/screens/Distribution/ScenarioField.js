@@ -1,21 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 
 import { Card, ChipGroup, SelectField } from '../../components/ui';
 import { getFirstName } from '../../lib/names';
-import { selectDistribution } from '../../redux/distributionSelectors';
 
 const MAX_CHIP_COUNT = 6;
 
-/** Chooses which of today's recipients dies first. An empty `value` means nobody. */
-export function ScenarioField({ value, onChange }) {
+/** Chooses which of `people` dies first. An empty `value` means nobody. */
+export function ScenarioField({ people, value, onChange }) {
   const { t } = useTranslation('distribution');
-  const { recipients } = useSelector(selectDistribution);
-  const people = recipients
-    .filter(({ kind, person }) => kind === 'person' && person.relationship !== 'charity')
-    .map(({ person }) => person);
-  if (people.length === 0) return null;
-
   const firstNames = people.map(({ fullName }) => getFirstName(fullName));
   const canUseChips = people.length < MAX_CHIP_COUNT && new Set(firstNames).size === people.length;
   const Field = canUseChips ? ChipGroup : SelectField;

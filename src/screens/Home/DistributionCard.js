@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 
 import { DistributionChart } from '../../components/DistributionChart';
 import { Card, Icon, Text } from '../../components/ui';
-import { formatMoney } from '../../lib/money';
+import { formatEstimate } from '../../lib/estimates';
 import { formatList } from '../../lib/names';
 import { selectDistribution } from '../../redux/distributionSelectors';
 import { layout } from '../../styles/layout';
@@ -16,7 +16,7 @@ export function DistributionCard() {
   const { t } = useTranslation('distribution');
   const navigation = useNavigation();
   const [mainChart, ...otherCharts] = useSelector(selectDistribution).charts;
-  const otherAmounts = otherCharts.map(({ value, currency }) => formatMoney(value, currency));
+  const otherAmounts = otherCharts.map(formatEstimate);
   const openDistribution = () => navigation.navigate('Distribution');
 
   return (
@@ -24,9 +24,7 @@ export function DistributionCard() {
       <View style={layout.row}>
         <View style={[layout.fill, layout.wrap, styles.titleRow]}>
           <Text variant="title">{t('title')}</Text>
-          {mainChart && (
-            <Text variant="title">{formatMoney(mainChart.value, mainChart.currency)}</Text>
-          )}
+          {mainChart && <Text variant="title">{formatEstimate(mainChart)}</Text>}
         </View>
         <Icon name="chevron-forward" color="secondaryText" />
       </View>

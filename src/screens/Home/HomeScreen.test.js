@@ -3,28 +3,20 @@ import { screen } from '@testing-library/react-native';
 import omittedChildPlan from '../../../dev/plans/blocked-omitted-child.json';
 import familyPlan from '../../../dev/plans/family-colorado.json';
 import { buildAsset, buildBeneficiary, buildPlan } from '../../../test/builders';
-import { updateAsset } from '../../../test/planEdits';
+import { markGenerated } from '../../../test/generatedPlans';
+import { updateAsset, updateDocument, updateProfile } from '../../../test/planEdits';
 import {
   createTestContext,
+  deleteRemoteRecord,
   launchApp,
   pressButton,
   pressControl,
   renderApp,
 } from '../../../test/renderApp';
-import { buildDocumentInput } from '../../documents';
 import { navigationRef } from '../../navigation/navigationRef';
 import { createUserStorage } from '../../sync/jsonStorage';
 
-function updateWill(plan, fields) {
-  return { ...plan, documents: [{ ...plan.documents[0], ...fields }] };
-}
-
-const readyPlan = updateWill(familyPlan, {
-  status: 'ready',
-  generatedAt: familyPlan.exportedAt,
-  pdfFileKey: 'will-1',
-  inputSnapshot: buildDocumentInput('will', familyPlan, '2027-01-09'),
-});
+const readyPlan = markGenerated({ ...familyPlan, documents: [familyPlan.documents[0]] }, 'will');
 
 describe('Home', () => {
   it('invites a new planner to start the will', async () => {
@@ -61,7 +53,9 @@ describe('Home', () => {
   });
 
   it('opens the wizard step that fixes a blocking finding', async () => {
-    await renderApp({ plan: updateWill(omittedChildPlan, { currentStepId: 'review' }) });
+    await renderApp({
+      plan: updateDocument(omittedChildPlan, 'will', { currentStepId: 'review' }),
+    });
 
     await pressButton(/Ray/);
 
@@ -103,6 +97,25 @@ describe('Home', () => {
   });
 });
 
+describe('Home outside the US', () => {
+  beforeEach(() => {
+    const plan = markGenerated(markGenerated(familyPlan, 'will'), 'poa_financial');
+    return renderApp({ plan: updateProfile(plan, { region: 'OTHER' }) });
+  });
+
+  it('leaves the will and the POA out of the progress', () => {
+    expect(screen.getByLabelText('2 of 4 parts done')).toBeOnTheScreen();
+  });
+
+  it('shows a finding that two documents share once', () => {
+    expect(screen.getAllByText('Not available where you live')).toHaveLength(1);
+  });
+
+  it('does not offer to regenerate a document', () => {
+    expect(screen.queryByText('Regenerate')).not.toBeOnTheScreen();
+  });
+});
+
 describe('Who gets what', () => {
   async function openDistribution(plan) {
     await renderApp({ plan });
@@ -127,6 +140,22 @@ describe('Who gets what', () => {
     await pressControl('radio', 'David');
 
     expect(screen.getAllByText('50% of everything else')).toHaveLength(2);
+  });
+
+  it('resets the scenario when another device deletes its person', async () => {
+    const context = await renderApp({ plan: familyPlan });
+    await pressButton(/Who gets what/);
+    await pressControl('radio', 'Ana');
+
+    await deleteRemoteRecord(context, 'beneficiary', 'ana');
+
+    expect(screen.getByRole('radio', { name: 'No one' })).toBeChecked();
+  });
+
+  it('shows an empty state without assets or a will', async () => {
+    await openDistribution(buildPlan({ beneficiaries: [buildBeneficiary()] }));
+
+    expect(screen.getByText('Nothing to divide yet')).toBeOnTheScreen();
   });
 
   it('keeps the totals of two currencies apart', async () => {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { Button, HeroCard, ProgressRing, Text } from '../../components/ui';
+import { Button, HeroCard, ProgressRing, Text, useIsTextLarge } from '../../components/ui';
 import { SPACING } from '../../constants/theme';
 import { useOpenWizard } from '../../hooks/useOpenWizard';
 import { useRegenerateDocument } from '../../hooks/useRegenerateDocument';
@@ -11,9 +11,6 @@ import { selectDocumentChanges } from '../../redux/documentSelectors';
 import { selectNextStep } from '../../redux/progressSelectors';
 import { layout } from '../../styles/layout';
 import { useProgressItems } from './useProgressItems';
-
-// Larger text needs the ring's width. The progress cards below give the same information.
-const MAX_FONT_SCALE_WITH_RING = 1.4;
 
 function FirstChange({ documentType }) {
   const { t } = useTranslation('home');
@@ -30,11 +27,11 @@ function FirstChange({ documentType }) {
 export function NextStepCard() {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const openWizard = useOpenWizard();
   const [regenerateDocument, isRegenerating] = useRegenerateDocument();
   const { name, documentType } = useSelector(selectNextStep);
-  const items = useProgressItems();
+  const items = useProgressItems().filter((item) => !item.isUnavailable);
   const counts = { doneCount: items.filter((item) => item.isDone).length, itemCount: items.length };
 
   function openStep() {
@@ -66,7 +63,7 @@ export function NextStepCard() {
           style={styles.button}
         />
       </View>
-      {fontScale <= MAX_FONT_SCALE_WITH_RING && (
+      {!isTextLarge && (
         <ProgressRing
           fraction={counts.doneCount / counts.itemCount}
           value={t('ring.value', counts)}

@@ -11,6 +11,7 @@ import { SPACING } from '../../constants/theme';
 import { formatPercent, FULL_SHARE, sumShares } from '../../lib/allocations';
 import { formatHundredths } from '../../lib/hundredths';
 import {
+  selectDocumentProgress,
   selectIncompleteAssets,
   selectNextStep,
   selectPlanFindings,
@@ -43,9 +44,15 @@ function AllocationNotice({ asset: { id, name, transferMethod, allocations } }) 
 }
 
 function renderFindings(findings, isBlocking) {
-  return findings
-    .filter(({ finding }) => finding.isBlocking === isBlocking)
-    .map((props, index) => <FindingNotice key={index} {...props} />);
+  // Several documents can report the same text, as each does for an unsupported region.
+  const noticesByText = new Map();
+  for (const { type, finding } of findings) {
+    const key = JSON.stringify([finding.textKey, finding.params]);
+    if (finding.isBlocking === isBlocking && !noticesByText.has(key)) {
+      noticesByText.set(key, <FindingNotice key={key} type={type} finding={finding} />);
+    }
+  }
+  return [...noticesByText.values()];
 }
 
 /** What needs the planner's action: outdated documents, blocking findings and unassigned shares. */
@@ -53,14 +60,18 @@ export function PlanNotices() {
   const nextStep = useSelector(selectNextStep);
   const findings = useSelector(selectPlanFindings);
   const incompleteAssets = useSelector(selectIncompleteAssets);
+  const documents = useSelector(selectDocumentProgress);
+  const otherTypes = DOCUMENT_TYPES.filter(
+    (type) => documents[type].isAvailable && type !== nextStep.documentType,
+  );
 
   return (
     <>
-      {DOCUMENT_TYPES.filter((type) => type !== nextStep.documentType).map((type) => (
+      {otherTypes.map((type) => (
         <OutdatedNotice key={type} type={type} hasDocumentName />
       ))}
-      {renderFindings(findings, true)}
       <NoticeList>
+        {renderFindings(findings, true)}
         {incompleteAssets.map((asset) => (
           <AllocationNotice key={asset.id} asset={asset} />
         ))}
@@ -69,7 +80,7 @@ export function PlanNotices() {
   );
 }
 
-/** Advisory findings. A sound plan can keep them for good, so they go below the progress. */
+/** Advisory findings. A valid plan can have them permanently, so they go below the progress. */
 export function PlanAdvice() {
   const { t } = useTranslation('home');
   const notices = renderFindings(useSelector(selectPlanFindings), false);

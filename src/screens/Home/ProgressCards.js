@@ -8,7 +8,7 @@ import { useProgressItems } from './useProgressItems';
 // The narrowest window, in points at normal text size, where "Beneficiaries" fits a third.
 const THREE_COLUMN_MIN_WIDTH = 385;
 
-function ProgressCard({ name, icon, isDone, caption, onPress, style }) {
+function ProgressCard({ name, icon, isDone, isUnavailable, caption, onPress, style }) {
   const { t } = useTranslation('home');
   const title = t(`progress.${name}.title`);
   const label = isDone
@@ -18,8 +18,8 @@ function ProgressCard({ name, icon, isDone, caption, onPress, style }) {
   return (
     <Card aria-label={label} onPress={onPress} style={[styles.card, style]}>
       <View style={styles.marks}>
-        <IconTile icon={icon} />
-        <SelectionMark isSelected={isDone} color="success" />
+        <IconTile icon={icon} tone={isUnavailable ? 'neutral' : 'accent'} />
+        {!isUnavailable && <SelectionMark isSelected={isDone} color="success" />}
       </View>
       <Text variant="label">{title}</Text>
       <Text variant="secondary">{caption}</Text>

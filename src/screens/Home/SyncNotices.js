@@ -9,6 +9,7 @@ import {
   selectWasStorageRepaired,
   syncStatusChanged,
 } from '../../redux/syncSlice';
+import { NoticeList } from './NoticeList';
 
 function getEditRoute({ type, id }) {
   if (type === 'asset') return ['AssetEdit', { assetId: id }];
@@ -28,6 +29,11 @@ function RejectionNotice({ rejection }) {
     `rejection.code.${code}`,
     'rejection.code.unknown',
   ]);
+  // A failed send is retried automatically, and no edit would help it.
+  const fixProps = code !== 'send_failed' && {
+    actionLabel: t('common:fix'),
+    onPress: () => navigation.navigate(...getEditRoute(rejection)),
+  };
 
   return (
     <Notice
@@ -35,8 +41,7 @@ function RejectionNotice({ rejection }) {
       icon="cloud-offline"
       title={t(`rejection.title.${type}`, { name: record?.name ?? record?.fullName })}
       message={t('rejection.message', { reason })}
-      actionLabel={t('common:fix')}
-      onPress={() => navigation.navigate(...getEditRoute(rejection))}
+      {...fixProps}
     />
   );
 }
@@ -48,7 +53,7 @@ export function SyncNotices() {
   const wasStorageRepaired = useSelector(selectWasStorageRepaired);
 
   return (
-    <>
+    <NoticeList>
       {wasStorageRepaired && (
         <Notice
           icon="construct"
@@ -61,6 +66,6 @@ export function SyncNotices() {
       {rejections.map((rejection) => (
         <RejectionNotice key={`${rejection.type}:${rejection.id}`} rejection={rejection} />
       ))}
-    </>
+    </NoticeList>
   );
 }

@@ -23,6 +23,7 @@ class ErrorCode(Enum):
     MONITOR_NOT_READY = 422, "Monitoring lacks a prerequisite."
     RECEIPT_REJECTED = 422, "The receipt could not be verified."
     RATE_LIMITED = 429, "Too many sign-in codes were requested in the last hour."
+    VERIFIER_LIMIT_REACHED = 429, "Too many new verifiers were named in the last 24 hours."
     INTERNAL_ERROR = 500, "The server failed to process the request."
     MAIL_UNAVAILABLE = 503, "The mail server did not accept the message."
     PROVIDER_UNAVAILABLE = 503, "The sign-in provider did not respond."

@@ -28,7 +28,7 @@ def get_monitor() -> dict[str, Any]:
 def put_monitor(settings: dict[str, Any]) -> dict[str, Any]:
     """Replace the settings. With `enabled`, the save also counts as a check-in."""
     service.save_settings(get_current_user_id(), **settings)
-    return _commit_and_describe_monitor()
+    return _describe_monitor_and_commit()
 
 
 @blueprint.post("/monitor/check-in")
@@ -37,7 +37,7 @@ def put_monitor(settings: dict[str, Any]) -> dict[str, Any]:
 def post_check_in() -> dict[str, Any]:
     """Return the monitor to active, void its open links and cancel its unsent requests."""
     service.record_check_in(get_current_user_id())
-    return _commit_and_describe_monitor()
+    return _describe_monitor_and_commit()
 
 
 @blueprint.get("/monitor/notices")
@@ -54,9 +54,10 @@ def list_notices() -> dict[str, Any]:
 def cancel_notices() -> dict[str, Any]:
     """Cancel the queued and failed notices of a triggered monitor."""
     service.cancel_unsent_notices(get_current_user_id())
-    return _commit_and_describe_monitor()
+    return _describe_monitor_and_commit()
 
 
-def _commit_and_describe_monitor() -> dict[str, Any]:
+def _describe_monitor_and_commit() -> dict[str, Any]:
+    description = service.describe_monitor(get_current_user_id())
     db.session.commit()
-    return service.describe_monitor(get_current_user_id())
+    return description

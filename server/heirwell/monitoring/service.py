@@ -22,8 +22,8 @@ from heirwell.monitoring.store import lock_monitor
 from heirwell.monitoring.transitions import end_round
 from heirwell.monitoring.verifiers import (
     VerifierContact,
-    introduce_new_verifiers,
     list_verifiers,
+    queue_introductions,
     replace_verifiers,
     validate_contacts,
 )
@@ -75,7 +75,7 @@ def save_settings(
         planner = load_planner(user_id)
         validate_contacts(planner, verifiers)
         _enforce_prerequisites(planner, was_running=monitor.state is not MonitorState.OFF)
-        introduce_new_verifiers(planner, now)
+        queue_introductions(planner, now)
 
 
 def record_check_in(user_id: UUID) -> None:
@@ -100,7 +100,8 @@ def _lock_account(user_id: UUID) -> MonitorSnapshot:
 
 
 def _list_missing_prerequisites(planner: Planner) -> list[Prerequisite]:
-    verifiers = list_verifiers(planner.user_id)
+    # The planner can change their own address to a verifier's after saving the settings.
+    verifiers = [item for item in list_verifiers(planner.user_id) if item.email != planner.email]
     is_met = {
         Prerequisite.EMAIL: bool(planner.email),
         Prerequisite.VERIFIER: any(select_recipients(item.email, item.phone) for item in verifiers),

@@ -5,6 +5,7 @@ from typing import TypedDict
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.orm import joinedload
 
 from heirwell.database import db
 from heirwell.errors import ApiError, ErrorCode, InvalidFieldError
@@ -13,7 +14,7 @@ from heirwell.monitoring.planners import Planner
 from heirwell.monitoring.state_machine import DAY
 from heirwell.monitoring.texts.verifier import compose_introduction
 from heirwell.notifications.envelopes import Channel, MessageContent, select_recipients
-from heirwell.notifications.models import MessageKind
+from heirwell.notifications.models import MessageKind, MessageStatus
 from heirwell.notifications.outbox import (
     NewMessage,
     count_recent_messages,
@@ -39,8 +40,11 @@ def load_verifiers_by_user(user_ids: Collection[UUID]) -> defaultdict[UUID, list
     return verifiers_by_user
 
 
-def list_verifiers(user_id: UUID) -> list[Verifier]:
-    return load_verifiers_by_user([user_id])[user_id]
+def list_verifiers(user_id: UUID) -> Sequence[Verifier]:
+    """Return the verifiers with their introductions, as this transaction has left them."""
+    query = select(Verifier).filter_by(user_id=user_id).order_by(Verifier.sort_index)
+    query = query.options(joinedload(Verifier.introduction))
+    return db.session.scalars(query.execution_options(populate_existing=True)).all()
 
 
 def validate_contacts(planner: Planner, contacts: Sequence[VerifierContact]) -> None:
@@ -70,14 +74,16 @@ def replace_verifiers(user_id: UUID, contacts: Sequence[VerifierContact]) -> Non
             delete_message_if_unsent(verifier.introduction_id)
 
 
-def introduce_new_verifiers(planner: Planner, now: datetime) -> None:
+def queue_introductions(planner: Planner, now: datetime) -> None:
+    """Introduce each verifier who has had no introduction, or only a failed one."""
     kind = MessageKind.INTRODUCTION
     for verifier in list_verifiers(planner.user_id):
-        if verifier.introduction_id:
-            continue
+        if verifier.introduction:
+            if verifier.introduction.status is not MessageStatus.FAILED:
+                continue
+            delete_message_if_unsent(verifier.introduction.id)
         if count_recent_messages(planner.user_id, kind, now - DAY) >= MAX_DAILY_INTRODUCTIONS:
-            reason = f"An account can name at most {MAX_DAILY_INTRODUCTIONS} new verifiers a day."
-            raise ApiError(ErrorCode.RATE_LIMITED, reason)
+            raise ApiError(ErrorCode.VERIFIER_LIMIT_REACHED)
         content = compose_introduction(planner.name, verifier.name)
         message = build_verifier_message(verifier, kind, content)
         queue_messages([message], now)

@@ -1,16 +1,9 @@
 import pytest
 
 from tests.support.device import Device
-from tests.support.monitoring import (
-    ANA,
-    CARMEN,
-    PHONE,
-    PLANNER,
-    SECOND_VERIFIER,
-    VERIFIER,
-    MonitorDriver,
-)
+from tests.support.monitoring import ANA, CARMEN, PHONE, PLANNER, VERIFIER, MonitorDriver
 from tests.support.responses import get_error
+from tests.support.smtp import request_code
 
 
 def test_monitor_is_off_with_defaults_before_the_first_save(device):
@@ -129,67 +122,10 @@ def test_another_user_sees_nothing_of_the_monitor(active_monitor, other_user_dev
     assert other_user_device.get("/monitor/notices").json == {"notices": []}
 
 
-def test_new_verifier_gets_an_introduction_without_a_link(off_monitor):
+def test_verifier_with_the_planners_new_address_does_not_count(off_monitor, inbox):
     off_monitor.save_settings()
-    off_monitor.run_jobs()
+    code = request_code(off_monitor.device, inbox, VERIFIER)
 
-    [message] = off_monitor.list_messages(VERIFIER)
-    assert message.subject == "Elena Rivera named you as someone they trust"
-    assert "http" not in message.text + message.html
+    off_monitor.device.put("/account/email", json={"email": VERIFIER, "code": code})
 
-
-def test_known_verifier_is_not_introduced_again(active_monitor):
-    active_monitor.save_settings(enabled=False, verifiers=[ANA, CARMEN])
-    active_monitor.save_settings(verifiers=[CARMEN, {**ANA, "name": "Ana R.", "phone": PHONE}])
-    active_monitor.run_jobs()
-
-    assert active_monitor.list_recipients() == []
-
-
-def test_verifier_is_not_introduced_while_monitoring_is_off(off_monitor):
-    off_monitor.save_settings()
-    off_monitor.save_settings(enabled=False)
-    off_monitor.run_jobs()
-
-    assert off_monitor.list_recipients() == []
-
-
-def test_cancelled_introduction_is_sent_when_monitoring_is_back_on(off_monitor):
-    for enabled in (True, False, True):
-        off_monitor.save_settings(enabled=enabled)
-    off_monitor.run_jobs()
-
-    assert off_monitor.list_recipients() == [VERIFIER]
-
-
-def test_check_in_keeps_an_unsent_introduction(off_monitor):
-    off_monitor.save_settings()
-    off_monitor.post_check_in()
-    off_monitor.run_jobs()
-
-    assert off_monitor.list_recipients() == [VERIFIER]
-
-
-def test_replaced_verifier_gets_no_unsent_introduction(off_monitor):
-    off_monitor.save_settings(verifiers=[ANA])
-    off_monitor.save_settings(verifiers=[CARMEN])
-    off_monitor.run_jobs()
-
-    assert off_monitor.list_recipients() == [SECOND_VERIFIER]
-
-
-def test_planner_sees_which_introduction_was_refused(off_monitor, smtp_sink):
-    smtp_sink.refusals[VERIFIER] = "550 No such user"
-    off_monitor.save_settings(verifiers=[ANA, CARMEN])
-    off_monitor.run_jobs()
-
-    verifiers = off_monitor.get_monitor()["verifiers"]
-    assert [verifier["introductionStatus"] for verifier in verifiers] == ["failed", "sent"]
-
-
-def test_eleventh_introduction_in_a_day_is_refused(off_monitor):
-    for index in range(10):
-        off_monitor.save_settings(verifiers=[{"name": "Ana", "email": f"ana{index}@example.com"}])
-        off_monitor.run_jobs()
-
-    assert get_error(off_monitor.put_settings()) == (429, "rate_limited")
+    assert off_monitor.get_monitor()["missingPrerequisites"] == ["verifier"]

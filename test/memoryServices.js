@@ -43,6 +43,8 @@ function createMemoryPdfDirectories() {
       getFileUri: async (key) => `file:///pdfs/${userId}/${key}.pdf`,
       readFile: async (key) => filesByKey.get(key),
       writeFile: async (key, bytes) => filesByKey.set(key, bytes),
+      deleteFiles: async (shouldDelete) =>
+        [...filesByKey.keys()].filter(shouldDelete).forEach((key) => filesByKey.delete(key)),
       deleteAllFiles: async () => filesByKey.clear(),
     };
   };

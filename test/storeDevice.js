@@ -7,6 +7,8 @@ import { createMemoryServices, createTestClock, TEST_TIME } from './memoryServic
 
 const EMAIL = 'elena@example.com';
 
+export const NO_DEVICE_DATA = { storageKeys: [], pdfKeys: [], token: null };
+
 /** One phone's store, without screens, signed in to an account with `plan`. Needs fake timers. */
 export async function createStoreDevice(plan) {
   const clock = createTestClock();
@@ -17,6 +19,7 @@ export async function createStoreDevice(plan) {
   );
   const chooseOutcome = jest.fn(async () => 'grant');
   const services = createMemoryServices({ createApi: server.createApi, clock });
+  const { filesByKey: pdfsByKey } = services.openPdfDirectory(account.user.id);
   services.billing = createFakeBilling(services, chooseOutcome);
   let store = createStore(services);
 
@@ -34,11 +37,25 @@ export async function createStoreDevice(plan) {
   return {
     account,
     chooseOutcome,
+    pdfsByKey,
     server,
     services,
     runThunk,
     signIn,
     runSelector: (selector, ...parameters) => selector(store.getState(), ...parameters),
+
+    /** Makes every storage write fail. Returns the function that ends the failure. */
+    fillStorage() {
+      const multiSet = jest.spyOn(services.asyncStorage, 'multiSet');
+      multiSet.mockRejectedValue(new Error('SQLITE_FULL'));
+      return () => multiSet.mockRestore();
+    },
+
+    listDeviceData: async () => ({
+      storageKeys: await services.asyncStorage.getAllKeys(),
+      pdfKeys: [...pdfsByKey.keys()],
+      token: await services.tokenStore.readToken(),
+    }),
 
     restartApp() {
       store = createStore(services);

@@ -16,6 +16,14 @@ export function openPdfDirectory(userId) {
       );
     },
 
+    async deleteFiles(shouldDelete) {
+      if (!(await caches.has(cacheName))) return;
+      const cache = await caches.open(cacheName);
+      for (const request of await cache.keys()) {
+        if (shouldDelete(new URL(request.url).pathname.slice(1))) await cache.delete(request);
+      }
+    },
+
     deleteAllFiles: () => caches.delete(cacheName),
   };
 }

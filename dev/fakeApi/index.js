@@ -28,9 +28,10 @@ export function createFakeServer(clock) {
       return account;
     }
 
-    function createRequestFunction(handleRequest) {
+    function createRequestFunction(endpointName, handleRequest) {
       return async (...parameters) => {
         if (!server.isReachable || signal?.aborted) throw new ApiError({ code: 'unreachable' });
+        server.onRequest(endpointName, ...parameters);
         const response = handleRequest(...parameters.map(copyValue));
         onServerTime?.(clock.getTime());
         return copyValue(response);
@@ -50,13 +51,15 @@ export function createFakeServer(clock) {
     };
     const requestFunctions = Object.entries(endpoints).map(([name, handleRequest]) => [
       name,
-      createRequestFunction(handleRequest),
+      createRequestFunction(name, handleRequest),
     ]);
     return { ...Object.fromEntries(requestFunctions), subscribeToChanges };
   }
 
   const server = {
     isReachable: true,
+    /** Receives `(endpointName, ...parameters)`. A test replaces it to record or fail requests. */
+    onRequest() {},
     createApi,
     getEmailCode: (email) => database.codesByEmail.get(email),
     getAccount: (email) => findOrCreateEmailAccount(database, email),

@@ -1,28 +1,36 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { refreshCurrentDate } from '../redux/deviceSlice';
-import { requestSync, restoreSession } from '../redux/sessionThunks';
+import { requestSync, restoreSession, suspendSession } from '../redux/sessionThunks';
+import { useForegroundListener } from './useForegroundListener';
 import { useServices } from './useServices';
 
-/** Restores the session at launch, and syncs on foreground and on a change of connectivity. */
+// Polling, unlike a timer set for midnight, also follows a change of clock or time zone.
+const DATE_POLL_INTERVAL_MS = 60_000;
+
+/** Restores the session at launch, and keeps its data and the current date up to date. */
 export function useAppLifecycle() {
   const dispatch = useDispatch();
   const { network } = useServices();
 
   useEffect(() => {
     dispatch(restoreSession());
+    // Android can destroy the activity and keep the process, which then mounts a second store.
+    return () => {
+      dispatch(suspendSession());
+    };
   }, [dispatch]);
 
   useEffect(() => network.onChange(() => dispatch(requestSync())), [dispatch, network]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') return;
-      dispatch(refreshCurrentDate());
-      dispatch(requestSync());
-    });
-    return () => subscription.remove();
+    const timer = setInterval(() => dispatch(refreshCurrentDate()), DATE_POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
   }, [dispatch]);
+
+  useForegroundListener(() => {
+    dispatch(refreshCurrentDate());
+    dispatch(requestSync());
+  });
 }

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { selectUser } from '../redux/accountSlice';
 import { refreshBilling } from '../redux/billingThunks';
 import { selectSyncFailure } from '../redux/syncSlice';
+import { useForegroundListener } from './useForegroundListener';
 
 /** Refreshes billing at launch, at sign-in, on foreground and when the server is reachable again. */
 export function useBillingRefresh() {
@@ -14,9 +14,7 @@ export function useBillingRefresh() {
 
   useEffect(() => {
     dispatch(refreshBilling());
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') dispatch(refreshBilling());
-    });
-    return () => subscription.remove();
   }, [dispatch, userId, syncFailure]);
+
+  useForegroundListener(() => dispatch(refreshBilling()));
 }

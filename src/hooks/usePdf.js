@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
+import { discardCorruptPdf } from '../redux/documentThunks';
+
 /**
  * Dispatches `loadPdf`, a memoized thunk that resolves to `{uri, bytes}`, whenever it changes.
  * Returns `{pdf, hasFailed, reportFailure, retry}`; while loading, neither of the first two is set.
@@ -22,10 +24,12 @@ export function usePdf(loadPdf) {
     };
   }, [dispatch, loadPdf, isSettled]);
 
-  return {
-    pdf: isSettled ? result.pdf : undefined,
-    hasFailed: isSettled && !result.pdf,
-    reportFailure: () => setResult({ loadPdf }),
-    retry: () => setResult(null),
-  };
+  const pdf = isSettled ? result.pdf : undefined;
+
+  function reportFailure() {
+    if (pdf?.fileKey) dispatch(discardCorruptPdf(pdf.fileKey));
+    setResult({ loadPdf });
+  }
+
+  return { pdf, hasFailed: isSettled && !pdf, reportFailure, retry: () => setResult(null) };
 }

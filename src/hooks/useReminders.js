@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { isMonitorRunning, listReminderTimes } from '../lib/monitor';
@@ -11,6 +10,7 @@ import { selectNotificationPreferences } from '../redux/recordSelectors';
 import { selectSessionStatus } from '../redux/sessionSlice';
 import { requestSync } from '../redux/sessionThunks';
 import { selectSyncFailure } from '../redux/syncSlice';
+import { useForegroundListener } from './useForegroundListener';
 import { useServices } from './useServices';
 
 const selectIsMonitorRunning = (state) =>
@@ -22,16 +22,13 @@ function useDeviceRegistration() {
   const pushPermission = useSelector(selectPushPermission);
   const syncFailure = useSelector(selectSyncFailure);
 
-  useEffect(() => {
-    if (!isRunning) return undefined;
-    // A failed registration is repeated on foreground and when syncFailure clears.
-    const attemptRegistration = () => Promise.allSettled([dispatch(registerDevice())]);
-    attemptRegistration();
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') attemptRegistration();
-    });
-    return () => subscription.remove();
-  }, [dispatch, isRunning, pushPermission, syncFailure]);
+  // A failed registration is repeated on foreground and when syncFailure clears.
+  const attemptRegistration = useCallback(() => {
+    if (isRunning) Promise.allSettled([dispatch(registerDevice())]);
+  }, [dispatch, isRunning]);
+
+  useEffect(attemptRegistration, [attemptRegistration, pushPermission, syncFailure]);
+  useForegroundListener(attemptRegistration);
 }
 
 function useLocalReminders() {

@@ -4,7 +4,12 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { MAX_NAME_LENGTH, MAX_RECORD_COUNTS, MAX_TEXT_LENGTH } from '../constants/limits';
+import {
+  MAX_NAME_LENGTH,
+  MAX_PDF_COUNT,
+  MAX_RECORD_COUNTS,
+  MAX_TEXT_LENGTH,
+} from '../constants/limits';
 import * as en from './en';
 
 export const i18n = createInstance();
@@ -22,6 +27,8 @@ i18n.use(initReactI18next).init({
       maxTextLength: MAX_TEXT_LENGTH,
       maxAssetCount: MAX_RECORD_COUNTS.asset,
       maxBeneficiaryCount: MAX_RECORD_COUNTS.beneficiary,
+      maxSignedCopyCount: MAX_RECORD_COUNTS.signed_copy,
+      maxPdfCount: MAX_PDF_COUNT,
     },
   },
 });

@@ -1,7 +1,7 @@
 import { buildExportFile } from '../lib/exportFile';
 import { selectEntitlements, selectMonitor } from './accountSlice';
 import { selectPlan } from './recordSelectors';
-import { callApi, endSession } from './sessionThunks';
+import { callApi, endSession, requireSyncSession } from './sessionThunks';
 
 export function confirmAccountEmail(email, code) {
   return async (dispatch, getState, { syncSession }) => {
@@ -20,8 +20,8 @@ export function flushPendingItems() {
 
 /** Deletes the user's data from this device, pending items included, and revokes the token. */
 export function signOut() {
-  return async (dispatch, getState, { services }) => {
-    const api = services.createApi({ token: await services.tokenStore.readToken() });
+  return async (dispatch, getState, context) => {
+    const api = context.services.createApi({ token: requireSyncSession(context).token });
     // Revoking first would let a running sync get a 401, which ends the session without a wipe.
     await dispatch(endSession({ shouldDeleteData: true }));
     // Signing out works offline: the only copy of the token is deleted, and the server expires it.

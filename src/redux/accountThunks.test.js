@@ -1,5 +1,5 @@
 import { buildAsset, buildPlan } from '../../test/builders';
-import { createStoreDevice } from '../../test/storeDevice';
+import { createStoreDevice, NO_DEVICE_DATA } from '../../test/storeDevice';
 import { deleteAccount, flushPendingItems, signOut } from './accountThunks';
 import { saveRecord } from './recordThunks';
 
@@ -16,15 +16,6 @@ beforeEach(async () => {
     syncSession.savePdf('will', new Uint8Array([1])),
   );
 });
-
-async function listDeviceData() {
-  const { asyncStorage, openPdfDirectory, tokenStore } = device.services;
-  return {
-    storageKeys: await asyncStorage.getAllKeys(),
-    pdfKeys: [...openPdfDirectory(device.account.user.id).filesByKey.keys()],
-    token: await tokenStore.readToken(),
-  };
-}
 
 describe('flushPendingItems', () => {
   it('counts the records and PDFs that cannot be sent', async () => {
@@ -47,7 +38,7 @@ it.each([
 
   await device.runThunk(createThunk());
 
-  expect(await listDeviceData()).toEqual({ storageKeys: [], pdfKeys: [], token: null });
+  expect(await device.listDeviceData()).toEqual(NO_DEVICE_DATA);
 });
 
 it('signOut revokes the token', async () => {

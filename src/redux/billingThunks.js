@@ -1,5 +1,4 @@
 import { createDeviceStorage } from '../sync/jsonStorage';
-import { selectUser } from './accountSlice';
 import {
   expiryChecked,
   PRODUCT_ID,
@@ -62,8 +61,8 @@ function redeemPurchases(purchases) {
 
 /** Resolves to purchased, cancelled or failed. Rejects when the server does not record it. */
 export function purchaseProduct() {
-  return async (dispatch, getState, { services }) => {
-    const purchaserId = selectUser(getState()).id;
+  return async (dispatch, getState, { services, syncSession }) => {
+    const purchaserId = syncSession.userId;
     await storePurchaserId(services, purchaserId);
     const { status, receipt } = await services.billing
       .purchase(PRODUCT_ID)

@@ -1,8 +1,7 @@
 import { Mutex } from 'async-mutex';
 import isEqual from 'fast-deep-equal';
 
-import { ApiError } from '../api/ApiError';
-import { MAX_PDF_BYTES } from '../constants/limits';
+import { MAX_PDF_COUNT } from '../constants/limits';
 import { buildDocumentInput, createDocumentPdf, getTemplateVersion } from '../documents';
 import { SaveError } from '../sync/SaveError';
 import { checkEntitlementExpiry } from './billingThunks';
@@ -16,13 +15,15 @@ import {
 } from './documentSelectors';
 import { selectPlan } from './recordSelectors';
 import { assertRecordSize, saveRecord } from './recordThunks';
-import { callApi } from './sessionThunks';
+import { callApi, requireSyncSession } from './sessionThunks';
 import { selectSyncFailure } from './syncSlice';
 
 export const PDF_MIME_TYPE = 'application/pdf';
 
 // The store changes only after storage does, so concurrent updates would read the same record.
 const updateMutex = new Mutex();
+
+const omitPosition = ({ currentStepId, ...content }) => content;
 
 /** Merges `getFields(document)` into the latest record of `type`, or into a new draft. */
 function updateDocument(type, getFields) {
@@ -36,9 +37,12 @@ function updateDocument(type, getFields) {
         templateVersion: getTemplateVersion(type),
         answers: {},
       };
-      const updatedDocument = { ...document, ...getFields(document) };
+      // JSON drops the answers that a step sets to undefined, which would compare as changes.
+      const updatedDocument = JSON.parse(JSON.stringify({ ...document, ...getFields(document) }));
       if (isEqual(updatedDocument, storedDocument)) return;
-      await dispatch(saveRecord('document', updatedDocument));
+      // Moving through the wizard on a stale device must not replace another device's answers.
+      const isLowPriority = isEqual(omitPosition(updatedDocument), omitPosition(document));
+      await dispatch(saveRecord('document', updatedDocument, { isLowPriority }));
     });
 }
 
@@ -52,8 +56,8 @@ export function saveAnswers(type, { answers, currentStepId }) {
 
 function renderPdf({ type, templateVersion, inputSnapshot }) {
   return async (dispatch, getState, context) => {
-    const { services, syncSession } = context;
-    const { printHtml } = services.print;
+    const syncSession = requireSyncSession(context);
+    const { printHtml } = context.services.print;
     const bytes = await createDocumentPdf({
       type,
       templateVersion,
@@ -63,7 +67,7 @@ function renderPdf({ type, templateVersion, inputSnapshot }) {
       throw new SaveError('pdf_failed', { cause });
     });
     // A session that ended meanwhile has deleted its files, and this one must not outlive them.
-    if (context.syncSession !== syncSession) throw new SaveError('unauthorized');
+    if (syncSession.isClosed()) throw new SaveError('unauthorized');
     return bytes;
   };
 }
@@ -80,6 +84,7 @@ export function generateDocument(type) {
     if (selectGeneratedDocument(state, type) && selectDocumentStatus(state, type) === 'ready') {
       return;
     }
+    if (syncSession.countPdfs() >= MAX_PDF_COUNT) throw new SaveError('file_limit_reached');
 
     const version = {
       type,
@@ -91,7 +96,6 @@ export function generateDocument(type) {
     };
     assertRecordSize({ ...selectDocument(state, type), ...version });
     const bytes = await dispatch(renderPdf(version));
-    if (bytes.length > MAX_PDF_BYTES) throw new SaveError('payload_too_large');
     await syncSession.savePdf(version.pdfFileKey, bytes);
     await dispatch(updateDocument(type, () => version));
   };
@@ -112,24 +116,27 @@ export function renderTemporaryPdf(version) {
 }
 
 /**
- * Resolves to `{uri, bytes}` for `version`, `{type, templateVersion, inputSnapshot, pdfFileKey}`:
- * from this device, else from the server, else rendered again. Pagination differs between
- * platforms, so a PDF that is rendered again never replaces the original.
+ * Resolves to `{uri, bytes, fileKey?}` for `version`, `{type, templateVersion, inputSnapshot,
+ * pdfFileKey}`: from this device, else from the server, else rendered again. Pagination differs
+ * between platforms, so a PDF that is rendered again has no `fileKey` and replaces nothing.
  */
 export function loadDocumentPdf(version) {
   return async (dispatch, getState, { syncSession }) => {
-    const key = version.pdfFileKey;
-    if (selectSyncFailure(getState()) === 'offline' && !(await syncSession.hasPdf(key))) {
-      return dispatch(renderTemporaryPdf(version));
-    }
-    try {
-      const uri = await dispatch(callApi(() => syncSession.loadPdfUri(key)));
-      return { uri, bytes: await syncSession.readPdf(key) };
-    } catch (error) {
-      if (!(error instanceof ApiError) || error.isSessionEnded) throw error;
-      return dispatch(renderTemporaryPdf(version));
-    }
+    const fileKey = version.pdfFileKey;
+    const canDownload = selectSyncFailure(getState()) !== 'offline';
+    const loadStoredPdf = callApi(() => syncSession.loadPdf(fileKey, { canDownload }));
+    const pdf = await dispatch(loadStoredPdf).catch((error) => {
+      if (error.isSessionEnded) throw error;
+      return null;
+    });
+    return pdf ? { ...pdf, fileKey } : dispatch(renderTemporaryPdf(version));
   };
+}
+
+/** Makes `loadDocumentPdf` skip a PDF that the viewer cannot read, even if its deletion fails. */
+export function discardCorruptPdf(fileKey) {
+  return (dispatch, getState, { syncSession }) =>
+    Promise.allSettled([syncSession.discardCorruptPdf(fileKey)]);
 }
 
 /** Records that `version` was signed. No later edit of the document changes this record. */

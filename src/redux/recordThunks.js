@@ -2,9 +2,12 @@ import { MAX_RECORD_BYTES, MAX_RECORD_COUNTS } from '../constants/limits';
 import { PROFILE_ID } from '../constants/records';
 import { SaveError } from '../sync/SaveError';
 import { selectProfile } from './recordSelectors';
+import { requireSyncSession } from './sessionThunks';
 
 export function assertRecordSize(data) {
-  if (new TextEncoder().encode(JSON.stringify(data)).length > MAX_RECORD_BYTES) {
+  // The server measures the whole body of PUT /records, and every stamp has the same length.
+  const body = JSON.stringify({ updatedAt: new Date(0), data });
+  if (new TextEncoder().encode(body).length > MAX_RECORD_BYTES) {
     throw new SaveError('payload_too_large');
   }
 }
@@ -16,18 +19,22 @@ function assertWithinLimits(dataById, { type, id, data }) {
   assertRecordSize(data);
 }
 
-/** Replaces the record, or creates it when it has no `id`. Resolves to the id once stored. */
-export function saveRecord(type, { id, ...data }) {
-  return async (dispatch, getState, { services, syncSession }) => {
-    const record = { type, id: id ?? services.createId(), data };
+/**
+ * Replaces the record, or creates it when it has no `id`. Resolves to the id once stored.
+ * `options` are those of `saveRecord` in sync/recordStore.js.
+ */
+export function saveRecord(type, { id, ...data }, options) {
+  return async (dispatch, getState, context) => {
+    const record = { type, id: id ?? context.services.createId(), data };
     assertWithinLimits(getState().records[type], record);
-    await syncSession.saveRecord(record);
+    await requireSyncSession(context).saveRecord(record, options);
     return record.id;
   };
 }
 
 export function deleteRecord(type, id) {
-  return (dispatch, getState, { syncSession }) => syncSession.saveRecord({ type, id, data: null });
+  return async (dispatch, getState, context) =>
+    requireSyncSession(context).saveRecord({ type, id, data: null });
 }
 
 export function updateProfile(fields) {

@@ -1,4 +1,10 @@
-import { createDeviceStorage } from '../sync/jsonStorage';
+import { SaveError } from '../sync/SaveError';
+import {
+  deleteStoredSession,
+  loadStoredSession,
+  wipeStoredSession,
+  writeStoredSession,
+} from '../sync/storedSession';
 import { openSyncSession } from '../sync/syncSession';
 import { accountChanged } from './accountSlice';
 import { deviceChanged, refreshCurrentDate } from './deviceSlice';
@@ -6,7 +12,13 @@ import { recordsChanged } from './recordsSlice';
 import { sessionEnded, sessionRestoreFailed, sessionStarted } from './sessionSlice';
 import { syncStatusChanged } from './syncSlice';
 
-function openSession(userId, token) {
+/** Takes a thunk's extra argument. A thunk can outlive the session in which it started. */
+export function requireSyncSession({ syncSession }) {
+  if (!syncSession) throw new SaveError('unauthorized');
+  return syncSession;
+}
+
+function openSession({ userId, token }) {
   return async (dispatch, getState, context) => {
     context.syncSession = await openSyncSession({
       services: context.services,
@@ -25,59 +37,61 @@ function openSession(userId, token) {
 
 /** Opens the stored session, if there is one, without waiting for the network. */
 export function restoreSession() {
-  return async (dispatch, getState, { services }) => {
-    dispatch(refreshCurrentDate());
-    try {
-      const [{ values }, token] = await Promise.all([
-        createDeviceStorage(services.asyncStorage).readAll(),
-        services.tokenStore.readToken(),
-      ]);
-      const { userId, ...deviceValues } = Object.fromEntries(values);
-      dispatch(deviceChanged(deviceValues));
-      // The iOS keychain outlives a reinstall, so a token without `userId` is not a session.
-      if (!userId || !token) {
-        dispatch(sessionEnded());
-        return;
+  return (dispatch, getState, context) =>
+    context.sessionMutex.runExclusive(async () => {
+      if (context.syncSession) return;
+      dispatch(refreshCurrentDate());
+      try {
+        const { session, deviceValues } = await loadStoredSession(context.services);
+        dispatch(deviceChanged(deviceValues));
+        if (!session) {
+          dispatch(sessionEnded());
+          return;
+        }
+        const syncSession = await dispatch(openSession(session));
+        dispatch(syncStatusChanged({ hasPulled: syncSession.hasPulled() }));
+        dispatch(sessionStarted());
+        syncSession.requestFullSync();
+      } catch {
+        dispatch(sessionRestoreFailed());
       }
-      const syncSession = await dispatch(openSession(userId, token));
-      dispatch(syncStatusChanged({ hasPulled: syncSession.hasPulled() }));
-      dispatch(sessionStarted());
-      syncSession.requestFullSync();
-    } catch {
-      dispatch(sessionRestoreFailed());
-    }
-  };
+    });
 }
 
-/** Starts a session from the `{token, user}` of a sign-in response. */
+/** Starts a session from the `{token, user}` of a sign-in response, unless one is open. */
 export function startSession({ token, user }) {
-  return async (dispatch, getState, { services }) => {
-    const deviceStorage = createDeviceStorage(services.asyncStorage);
-    // In this order, an interruption never pairs one user's id with another user's token.
-    await deviceStorage.removeValue('userId');
-    await services.tokenStore.writeToken(token);
-    await deviceStorage.writeValue('userId', user.id);
-    const syncSession = await dispatch(openSession(user.id, token));
-    dispatch(sessionStarted());
-    syncSession.requestFullSync();
-  };
+  return (dispatch, getState, context) =>
+    context.sessionMutex.runExclusive(async () => {
+      if (context.syncSession) return;
+      const session = { userId: user.id, token };
+      await writeStoredSession(context.services, session);
+      const syncSession = await dispatch(openSession(session));
+      dispatch(sessionStarted());
+      syncSession.requestFullSync();
+    });
+}
+
+/** Stops syncing and keeps the stored session, which `restoreSession` opens again. */
+export function suspendSession() {
+  return (dispatch, getState, context) =>
+    context.sessionMutex.runExclusive(async () => {
+      await context.syncSession?.close();
+      context.syncSession = null;
+    });
 }
 
 /** Ends the session on this device. Unless `shouldDeleteData`, its queue waits for the same user. */
 export function endSession({ shouldDeleteData, endReason }) {
   return async (dispatch, getState, context) => {
-    const { services, syncSession } = context;
+    const { services, sessionMutex, syncSession } = context;
     if (!syncSession) return;
-    context.syncSession = null;
-    await syncSession.close();
-    try {
-      if (shouldDeleteData) await syncSession.deleteLocalData();
-      await createDeviceStorage(services.asyncStorage).removeValue('userId');
-      await services.tokenStore.deleteToken();
-      await services.files.deleteTemporaryFiles();
-    } finally {
+    await sessionMutex.runExclusive(async () => {
+      await syncSession.close();
+      if (shouldDeleteData) await wipeStoredSession(services, syncSession.userId);
+      else await deleteStoredSession(services);
+      context.syncSession = null;
       dispatch(sessionEnded(endReason));
-    }
+    });
   };
 }
 
@@ -89,9 +103,9 @@ function handleSessionEnd(apiError) {
 
 /** Resolves to the result of `sendRequest(api)`. A 401 or 410 ends the session, then rejects. */
 export function callApi(sendRequest) {
-  return async (dispatch, getState, { syncSession }) => {
+  return async (dispatch, getState, context) => {
     try {
-      return await sendRequest(syncSession.api);
+      return await sendRequest(requireSyncSession(context).api);
     } catch (error) {
       if (error.isSessionEnded) await dispatch(handleSessionEnd(error));
       throw error;

@@ -1,4 +1,5 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { Mutex } from 'async-mutex';
 
 import { accountSlice } from './accountSlice';
 import { billingSlice } from './billingSlice';
@@ -8,7 +9,10 @@ import { recordsSlice } from './recordsSlice';
 import { sessionSlice } from './sessionSlice';
 import { syncSlice } from './syncSlice';
 
-/** Thunks receive `{services, syncSession}`; `syncSession` is null while nobody is signed in. */
+/**
+ * Thunks receive `{services, syncSession, sessionMutex}`. `syncSession` is null while nobody is
+ * signed in, and only the holder of `sessionMutex` replaces it.
+ */
 export function createStore(services) {
   return configureStore({
     reducer: combineSlices(
@@ -23,7 +27,7 @@ export function createStore(services) {
     devTools: false,
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
-        thunk: { extraArgument: { services, syncSession: null } },
+        thunk: { extraArgument: { services, syncSession: null, sessionMutex: new Mutex() } },
         // Both checks traverse every record on every action, and print state values on failure.
         immutableCheck: false,
         serializableCheck: false,

@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 
 import { sessionEnded } from './sessionSlice';
 
-// failure: null, offline or storage.
+// failure: null, offline, storage or unexpected.
 const initialState = { failure: null, hasPulled: false, rejections: [], wasRepaired: false };
 
 export const syncSlice = createSlice({

@@ -18,6 +18,14 @@ export function openPdfDirectory(userId) {
       await temporaryFile.move(getFile(key), { overwrite: true });
     },
 
+    /** Deletes each file, complete or temporary, for which `shouldDelete(key)` is true. */
+    async deleteFiles(shouldDelete) {
+      if (!directory.exists) return;
+      for (const file of directory.list()) {
+        if (shouldDelete(file.name.split('.')[0])) file.delete();
+      }
+    },
+
     async deleteAllFiles() {
       if (directory.exists) directory.delete();
     },

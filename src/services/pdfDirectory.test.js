@@ -23,6 +23,19 @@ it('leaves no truncated PDF when a write fails', async () => {
   expect(await directory.hasFile('will')).toBe(false);
 });
 
+it('deletes only the files that the predicate selects', async () => {
+  await directory.writeFile('old', Uint8Array.of(1));
+  await directory.writeFile('new', Uint8Array.of(2));
+
+  await directory.deleteFiles((key) => key === 'old');
+
+  expect([await directory.hasFile('old'), await directory.hasFile('new')]).toEqual([false, true]);
+});
+
+it('has nothing to delete before the first write', async () => {
+  await expect(directory.deleteFiles(() => true)).resolves.toBeUndefined();
+});
+
 it("deletes one user's files and keeps another's", async () => {
   const otherDirectory = openPdfDirectory('david');
   await directory.writeFile('will', Uint8Array.of(1));

@@ -21,15 +21,24 @@ export function createChangeFeed({ api, recordStore, userStorage, storedValues }
   };
 }
 
+export function deleteCursor(userStorage) {
+  return userStorage.removeValue(STORAGE_NAME);
+}
+
+async function persistRepair(userStorage, { hasCursor, corruptNames }) {
+  if (hasCursor) await userStorage.writeValue(STORAGE_NAME, 0);
+  const otherNames = corruptNames.filter((name) => name !== STORAGE_NAME);
+  await Promise.all(otherNames.map(userStorage.removeValue));
+}
+
 /** Reads a user's stored values. Corrupt ones are removed, and the next pull restores them. */
 export async function readAndRepairStorage(userStorage) {
   const { values, corruptNames } = await userStorage.readAll();
-  if (corruptNames.length > 0) {
-    if (values.has(STORAGE_NAME)) {
-      values.set(STORAGE_NAME, 0);
-      await userStorage.writeValue(STORAGE_NAME, 0);
-    }
-    await Promise.all(corruptNames.map(userStorage.removeValue));
-  }
-  return { storedValues: values, wasRepaired: corruptNames.length > 0 };
+  if (corruptNames.length === 0) return { storedValues: values, wasRepaired: false };
+
+  const hasCursor = values.has(STORAGE_NAME) || corruptNames.includes(STORAGE_NAME);
+  if (hasCursor) values.set(STORAGE_NAME, 0);
+  // If storage is full, the corrupt values stay and the next launch repeats the repair.
+  await Promise.allSettled([persistRepair(userStorage, { hasCursor, corruptNames })]);
+  return { storedValues: values, wasRepaired: true };
 }

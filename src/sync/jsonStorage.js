@@ -1,7 +1,19 @@
 import { throwStorageError } from './SaveError';
+import { isValidStoredValue } from './storageSchemas';
 
 // The format version is part of every key. A new format reads the old keys and migrates them.
 const KEY_PREFIX = 'heirwell:v1:';
+
+/** Returns undefined when `json` is malformed or does not have the shape that `name` requires. */
+function parseValue(name, json) {
+  try {
+    const value = JSON.parse(json);
+    return isValidStoredValue(name, value) ? value : undefined;
+  } catch (error) {
+    if (error instanceof SyntaxError) return undefined;
+    throw error;
+  }
+}
 
 /** Stores JSON values in AsyncStorage under keys that start with `namespace`. */
 function createJsonStorage(asyncStorage, namespace) {
@@ -17,17 +29,15 @@ function createJsonStorage(asyncStorage, namespace) {
   }
 
   return {
-    /** Returns `values`, a Map by name, and the `corruptNames` whose JSON could not be parsed. */
+    /** Returns `values`, a Map by name, and the `corruptNames` that could not be parsed. */
     async readAll() {
       const values = new Map();
       const corruptNames = [];
       for (const [key, json] of await asyncStorage.multiGet(await listKeys())) {
         const name = key.slice(prefix.length);
-        try {
-          values.set(name, JSON.parse(json));
-        } catch {
-          corruptNames.push(name);
-        }
+        const value = parseValue(name, json);
+        if (value === undefined) corruptNames.push(name);
+        else values.set(name, value);
       }
       return { values, corruptNames };
     },

@@ -71,15 +71,19 @@ export function createRecordStore({ userStorage, storedValues, serverClock, onRe
   publishRecords(filterValuesByPrefix(storedValues, NAME_PREFIX));
 
   return {
-    /** Saves `data` as a pending record. Null `data` deletes the record, permanently. */
-    saveRecord: ({ type, id, data }) =>
+    /**
+     * Saves `data` as a pending record. Null `data` deletes the record, permanently. With
+     * `isLowPriority`, the save takes the lowest valid stamp and so loses to another device's edit.
+     */
+    saveRecord: ({ type, id, data }, { isLowPriority = false } = {}) =>
       writeMutex.runExclusive(() => {
         const storedRecord = findRecord({ type, id });
         if (isTombstone(storedRecord) && data !== null) {
           throw new SaveError('record_deleted');
         }
-        const minimumTime = storedRecord ? Date.parse(storedRecord.updatedAt) + 1 : 0;
-        const updatedAt = new Date(Math.max(serverClock.getTime(), minimumTime)).toISOString();
+        const minTime = storedRecord ? Date.parse(storedRecord.updatedAt) + 1 : 0;
+        const time = isLowPriority ? minTime : Math.max(serverClock.getTime(), minTime);
+        const updatedAt = new Date(time).toISOString();
         return writeRecords([{ type, id, updatedAt, data, pending: true }]);
       }),
 
@@ -108,6 +112,8 @@ export function createRecordStore({ userStorage, storedValues, serverClock, onRe
       );
     },
 
-    waitForWrites: () => writeMutex.waitForUnlock(),
+    /** Returns the Set of the PDF keys that a record refers to. */
+    getPdfKeys: () =>
+      new Set([...recordsByName.values()].flatMap(({ data }) => data?.pdfFileKey ?? [])),
   };
 }

@@ -1,12 +1,19 @@
 import { ApiError } from '../api/ApiError';
+import { SaveError } from './SaveError';
 import { createAccountCache } from './accountCache';
 import { createChangeFeed, readAndRepairStorage } from './changeFeed';
 import { createUserStorage } from './jsonStorage';
+import { createOperationTracker } from './operationTracker';
 import { createPdfStore } from './pdfStore';
 import { createRecordStore } from './recordStore';
-import { replayQueue } from './replayQueue';
+import { replayQueue, SEND_FAILED_CODE } from './replayQueue';
 import { createServerClock } from './serverClock';
 import { createSyncScheduler } from './syncScheduler';
+
+function classifyFailure(error) {
+  if (error instanceof ApiError) return 'offline';
+  return error instanceof SaveError ? 'storage' : 'unexpected';
+}
 
 /**
  * Loads one user's data from the device and keeps it in sync with the server until closed.
@@ -32,7 +39,7 @@ export async function openSyncSession({ services, userId, token, listeners }) {
     onRecordsChange(records) {
       // The server derives the monitor's missingPrerequisites from these two types.
       if (records.some(({ type }) => type === 'asset' || type === 'beneficiary')) {
-        accountCache.invalidateAccount();
+        accountCache.invalidateFields(['monitor']);
       }
       onRecordsChange(records);
     },
@@ -40,25 +47,28 @@ export async function openSyncSession({ services, userId, token, listeners }) {
   const pdfStore = createPdfStore({ ...storage, api, pdfDirectory });
   const changeFeed = createChangeFeed({ ...storage, api, recordStore });
   const { requestSync, waitUntilIdle } = createSyncScheduler(runSync, signal);
+  const { trackOperation, waitForOperations } = createOperationTracker(signal);
 
   async function runSync() {
     try {
-      const rejections = await replayQueue({ api, recordStore, pdfStore });
+      const rejections = await replayQueue({ api, recordStore, pdfStore, changeFeed });
       await changeFeed.pullChanges();
-      await accountCache.refreshStaleAccount();
+      await accountCache.refreshStaleFields();
+      await pdfStore.deleteUnusedPdfs(recordStore.getPdfKeys());
+      await accountCache.persistAccount();
       await serverClock.persistOffset();
       onStatusChange({ failure: null, hasPulled: true, rejections });
-      return true;
+      return rejections.every(({ code }) => code !== SEND_FAILED_CODE);
     } catch (error) {
       if (signal.aborted) return false;
       if (error.isSessionEnded) onSessionEnd(error);
-      else onStatusChange({ failure: error instanceof ApiError ? 'offline' : 'storage' });
+      else onStatusChange({ failure: classifyFailure(error) });
       return false;
     }
   }
 
   function requestFullSync() {
-    accountCache.invalidateAccount();
+    accountCache.invalidateFields();
     return requestSync();
   }
 
@@ -70,22 +80,32 @@ export async function openSyncSession({ services, userId, token, listeners }) {
 
   return {
     api,
+    token,
+    userId,
     requestFullSync,
     hasPulled: changeFeed.hasPulled,
-    updateAccount: accountCache.updateAccount,
-    hasPdf: pdfDirectory.hasFile,
-    loadPdfUri: pdfStore.loadPdfUri,
-    readPdf: pdfDirectory.readFile,
+    isClosed: () => signal.aborted,
+    loadPdf: trackOperation(pdfStore.loadPdf),
+    discardCorruptPdf: trackOperation(pdfStore.discardCorruptPdf),
+    countPdfs: () => recordStore.getPdfKeys().size,
 
-    async saveRecord(record) {
-      await recordStore.saveRecord(record);
+    saveRecord: trackOperation(async (record, options) => {
+      await recordStore.saveRecord(record, options);
       requestSync();
-    },
+    }),
 
-    async savePdf(key, bytes) {
+    savePdf: trackOperation(async (key, bytes) => {
       await pdfStore.savePdf(key, bytes);
       requestSync();
-    },
+    }),
+
+    updateAccount: trackOperation(async (fields) => {
+      accountCache.updateAccount(fields);
+      // The server has accepted `fields`, so a sync reports and retries a failure to cache them.
+      await accountCache.persistAccount().catch(() => {
+        requestSync();
+      });
+    }),
 
     countPendingItems: () =>
       recordStore.listPendingRecords().length + pdfStore.listPendingKeys().length,
@@ -93,13 +113,7 @@ export async function openSyncSession({ services, userId, token, listeners }) {
     /** Resolves once no request or write of this session can run any more. */
     async close() {
       abortController.abort();
-      await waitUntilIdle();
-      await recordStore.waitForWrites();
-    },
-
-    async deleteLocalData() {
-      await userStorage.removeAll();
-      await pdfDirectory.deleteAllFiles();
+      await Promise.all([waitUntilIdle(), waitForOperations()]);
     },
   };
 }

@@ -178,9 +178,12 @@ describe('a PDF', () => {
     await phone.restart();
     await reconnectDevice(phone);
 
-    await Promise.all([tablet.session.loadPdfUri('will-1'), tablet.sync()]);
+    const [pdf] = await Promise.all([
+      tablet.session.loadPdf('will-1', { canDownload: true }),
+      tablet.sync(),
+    ]);
 
-    expect(await tablet.services.openPdfDirectory('user-1').readFile('will-1')).toEqual(PDF_BYTES);
+    expect(pdf.bytes).toEqual(PDF_BYTES);
   });
 });
 

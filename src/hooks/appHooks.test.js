@@ -1,0 +1,43 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import familyPlan from '../../dev/plans/family-colorado.json';
+import { markGenerated } from '../../test/generatedPlans';
+import { flushUpdates, navigateTo, pressButton, renderApp } from '../../test/renderApp';
+import { renderMonitorHome } from '../../test/renderMonitoring';
+
+const DAY_MS = 86_400_000;
+
+describe('useAppLifecycle', () => {
+  it('stops syncing when the app is unmounted in a process that lives on', async () => {
+    const { account } = await renderApp();
+
+    screen.unmount();
+    await flushUpdates();
+
+    expect(account.changeListeners.size).toBe(0);
+  });
+
+  it('shows a check-in that falls due while the app stays open', async () => {
+    const { services } = await renderMonitorHome({ nextDue: '2027-01-10T18:00:00.000Z' });
+    expect(screen.queryByRole('button', { name: "I'm OK" })).not.toBeOnTheScreen();
+
+    services.clock.advanceTime(DAY_MS);
+    await flushUpdates(60_000);
+
+    expect(screen.getByRole('button', { name: "I'm OK" })).toBeOnTheScreen();
+  });
+});
+
+describe('usePdf', () => {
+  it('does not load a corrupt file again on Retry', async () => {
+    const { account } = await renderApp({ plan: markGenerated(familyPlan, 'will') });
+    account.files.set('will-pdf-0', Uint8Array.of(0));
+    await navigateTo('Preview', { type: 'will' });
+    const getViewer = () => screen.getByLabelText(/^Pages of/);
+    fireEvent(getViewer(), 'error', new Error('Not a PDF'));
+
+    await pressButton('Retry');
+
+    expect(getViewer().props.uri).toMatch(/^file:\/\/\/cache\//);
+  });
+});

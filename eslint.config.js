@@ -43,6 +43,29 @@ function restrictImports(files, forbiddenLayers, extraPatterns = []) {
   };
 }
 
+// Node and Chromium have these built-ins, so no test would notice that a phone can lack them.
+const HERMES_MESSAGE = 'Hermes does not provide this on every supported phone.';
+const HERMES_MISSING_PROPERTIES = [
+  ...['toReversed', 'toSorted', 'toSpliced', 'groupBy', 'fromAsync', 'withResolvers'],
+  ...['isWellFormed', 'toWellFormed', 'formatToParts', 'formatRange', 'throwIfAborted'],
+  ...['difference', 'symmetricDifference', 'isDisjointFrom', 'isSubsetOf', 'isSupersetOf'],
+];
+const HERMES_PROPERTY_RESTRICTIONS = [
+  ...HERMES_MISSING_PROPERTIES.map((property) => ({ property })),
+  ...['intersection', 'union'].map((property) => ({ property, allowObjects: ['z'] })),
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  { object: 'Promise', property: 'try' },
+  { object: 'RegExp', property: 'escape' },
+  { object: 'Iterator' },
+  { object: 'crypto' },
+].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
+const ITERATOR_HELPERS = {
+  selector:
+    'MemberExpression[property.name!="next"] > CallExpression.object' +
+    '[callee.property.name=/^(entries|keys|matchAll|values)$/][callee.object.name!="Object"]',
+  message: HERMES_MESSAGE,
+};
+
 module.exports = defineConfig([
   globalIgnores(['server/', 'output/', '**/.expo/', 'android/', 'ios/', 'src/api/schema.d.ts']),
   expoConfig,
@@ -76,8 +99,12 @@ module.exports = defineConfig([
   ),
   {
     files: ['App.js', 'index.js', 'src/**'],
-    // Device logs are readable by other tools, and records hold financial fields.
-    rules: { 'no-console': 'error' },
+    rules: {
+      // Device logs are readable by other tools, and records hold financial fields.
+      'no-console': 'error',
+      'no-restricted-properties': ['error', ...HERMES_PROPERTY_RESTRICTIONS],
+      'no-restricted-syntax': ['error', ITERATOR_HELPERS],
+    },
   },
   {
     files: ['src/{screens,components,navigation}/**'],
@@ -103,6 +130,7 @@ module.exports = defineConfig([
           selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
           message: 'Colors come from constants/theme.js.',
         },
+        ITERATOR_HELPERS,
       ],
     },
   },

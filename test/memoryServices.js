@@ -16,12 +16,12 @@ export function createTestClock(isoTime = TEST_TIME) {
 let idCount = 0;
 
 /** Returns ids that sort in creation order and after the ids of the sample plans. */
-export function createSequentialId() {
+function createSequentialId() {
   idCount += 1;
   return `z${String(idCount).padStart(6, '0')}`;
 }
 
-export function createMemoryAsyncStorage() {
+function createMemoryAsyncStorage() {
   const valuesByKey = new Map();
   return {
     valuesByKey,

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { ACTIVE_ENTITLEMENT } from './generatedPlans';
 import { createTestContext, launchApp, navigateTo, pressButton, pressControl } from './renderApp';
 
 /** Opens the wizard of `type`, which is purchased if it must be, and returns the test context. */
 export async function renderWizard(type, plan, stepId) {
   const context = await createTestContext({ plan });
-  if (type !== 'will') {
-    context.account.entitlements = [{ productId: 'complete_plan', active: true, expiresAt: null }];
-  }
+  if (type !== 'will') context.account.entitlements = [ACTIVE_ENTITLEMENT];
   await launchApp(context);
   await navigateTo('Wizard', { type, stepId });
 

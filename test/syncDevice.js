@@ -45,9 +45,9 @@ export function createSyncDevice(server) {
     /** Every `[previous, current]` pair of states that a record went through on this device. */
     transitions: [],
 
-    async start(email = 'elena@example.com') {
-      const { token, user } = server.createSession(email);
-      Object.assign(device, { recordsById: new Map(), status: {}, sessionEndStatus: null });
+    async start() {
+      const { token, user } = server.createSession('elena@example.com');
+      Object.assign(device, { recordsById: new Map(), status: {} });
       device.session = await openSyncSession({
         services: device.services,
         userId: user.id,
@@ -59,16 +59,16 @@ export function createSyncDevice(server) {
               device.recordsById.set(record.id, record);
             }
           },
-          onAccountChange: (account) => (device.account = account),
+          onAccountChange: jest.fn(),
           onStatusChange: (status) => Object.assign(device.status, status),
-          onSessionEnd: (error) => (device.sessionEndStatus = error.status),
+          onSessionEnd: jest.fn(),
         },
       });
     },
 
-    async restart(email) {
+    async restart() {
       await Promise.all([device.session.close(), jest.advanceTimersByTimeAsync(2 * LATENCY_MS)]);
-      await device.start(email);
+      await device.start();
     },
 
     async sync() {

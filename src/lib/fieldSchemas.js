@@ -8,7 +8,7 @@ import { parseMoneyInput } from './money';
 // Each schema turns typed text into a record's value. Messages are keys of validation.json.
 
 // Pasted text can hold control characters and lone surrogates, which the server refuses.
-const UNSTORABLE_CHARACTERS = /[\u0000-\u0008\u000b-\u001f\u007f]|\p{Surrogate}/gu;
+const UNSTORABLE_CHARACTERS = /[\u0000-\u0008\u000b-\u001f\u007f-\u009f]|\p{Surrogate}/gu;
 
 export function cleanText(text) {
   return text.replace(UNSTORABLE_CHARACTERS, '').trim();

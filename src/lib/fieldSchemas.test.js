@@ -15,6 +15,7 @@ describe('nameSchema', () => {
 
   it.each([
     ['   ', 'nameRequired'],
+    ['\u0085', 'nameRequired'],
     ['a'.repeat(81), 'nameTooLong'],
   ])('refuses %j with %s', (name, expected) => {
     expect(nameSchema.safeParse(name).error.issues[0].message).toBe(expected);
@@ -24,6 +25,12 @@ describe('nameSchema', () => {
 describe('optionalTextSchema', () => {
   it('keeps line breaks', () => {
     expect(optionalTextSchema.parse('One\r\nTwo')).toBe('One\nTwo');
+  });
+
+  it('refuses 2,001 characters', () => {
+    const { error } = optionalTextSchema.safeParse('a'.repeat(2001));
+
+    expect(error.issues[0].message).toBe('textTooLong');
   });
 
   it('converts blank text to null', () => {

@@ -3,7 +3,7 @@ const CHECK_IN_STATES = ['checkin_due', 'grace', 'awaiting_confirmation'];
 // Health care comes first: it is the power that a family needs soonest in an emergency.
 export const POA_TYPES = ['poa_healthcare', 'poa_financial'];
 
-export function isCheckInDue(monitor) {
+function isCheckInDue(monitor) {
   return CHECK_IN_STATES.includes(monitor?.state);
 }
 

@@ -21,7 +21,7 @@ export function requestPushPermission() {
   };
 }
 
-export function refreshPushPermission() {
+function refreshPushPermission() {
   return async (dispatch, getState, { services }) => {
     dispatch(deviceChanged({ pushPermission: await services.push.getPermission() }));
   };

@@ -1,15 +1,12 @@
-import { MAX_RECORD_BYTES, MAX_RECORD_COUNTS } from '../constants/limits';
+import { MAX_RECORD_COUNTS } from '../constants/limits';
 import { PROFILE_ID } from '../constants/records';
+import { isWithinRecordSize } from '../lib/recordSize';
 import { SaveError } from '../sync/SaveError';
 import { selectProfile } from './recordSelectors';
 import { requireSyncSession } from './sessionThunks';
 
 export function assertRecordSize(data) {
-  // The server measures the whole body of PUT /records, and every stamp has the same length.
-  const body = JSON.stringify({ updatedAt: new Date(0), data });
-  if (new TextEncoder().encode(body).length > MAX_RECORD_BYTES) {
-    throw new SaveError('payload_too_large');
-  }
+  if (!isWithinRecordSize(data)) throw new SaveError('payload_too_large');
 }
 
 function assertWithinLimits(dataById, { type, id, data }) {

@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { writeBytes } from './writeBytes';
+
 const TEMPORARY_DIRECTORY_NAME = 'temporary';
 // expo-print writes here, and a file stays if the app is killed before print.js deletes it.
 const PRINT_DIRECTORY_NAME = 'Print';
@@ -20,7 +22,7 @@ function findUnusedName(directory, fileName) {
 async function writeTemporaryFile({ fileName, bytes }) {
   const file = new File(Paths.cache, TEMPORARY_DIRECTORY_NAME, fileName);
   file.create({ intermediates: true, overwrite: true });
-  file.write(bytes);
+  writeBytes(file, bytes);
   return file.uri;
 }
 

@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { writeBytes } from './writeBytes';
+
 /** Returns the private directory that holds the PDFs of `userId`. */
 export function openPdfDirectory(userId) {
   const directory = new Directory(Paths.document, 'pdfs', userId);
@@ -14,7 +16,7 @@ export function openPdfDirectory(userId) {
     async writeFile(key, bytes) {
       directory.create({ intermediates: true, idempotent: true });
       const temporaryFile = new File(directory, `${key}.tmp`);
-      temporaryFile.write(bytes);
+      writeBytes(temporaryFile, bytes);
       await temporaryFile.move(getFile(key), { overwrite: true });
     },
 

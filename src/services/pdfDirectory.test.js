@@ -23,6 +23,15 @@ it('leaves no truncated PDF when a write fails', async () => {
   expect(await directory.hasFile('will')).toBe(false);
 });
 
+it('rejects a write that is truncated without an error', async () => {
+  const { write } = File.prototype;
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(function writeFirstByte(bytes) {
+    write.call(this, bytes.slice(0, 1));
+  });
+
+  await expect(directory.writeFile('will', Uint8Array.of(1, 2))).rejects.toThrow('Incomplete');
+});
+
 it('deletes only the files that the predicate selects', async () => {
   await directory.writeFile('old', Uint8Array.of(1));
   await directory.writeFile('new', Uint8Array.of(2));

@@ -86,6 +86,12 @@ describe('push', () => {
     });
   });
 
+  it('rejects when a reminder cannot be scheduled', async () => {
+    Notifications.scheduleNotificationAsync.mockRejectedValueOnce(new Error('Not authorized'));
+
+    await expect(createPush().replaceReminders({ times: [1] })).rejects.toThrow('Not authorized');
+  });
+
   it('creates the channel on Android only', async () => {
     await push.replaceReminders(reminders);
 

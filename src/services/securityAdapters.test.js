@@ -54,6 +54,12 @@ describe('biometrics', () => {
     expect(await biometrics.authenticateUser('Unlock')).toBe(expected);
   });
 
+  it('rejects when the prompt cannot open', async () => {
+    authenticateAsync.mockRejectedValue(new Error('Missing activity'));
+
+    await expect(biometrics.authenticateUser('Unlock')).rejects.toThrow('Missing activity');
+  });
+
   it('reports a phone without a passcode', async () => {
     getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.NONE);
 

@@ -1,8 +1,9 @@
 import blockedPlan from '../../../dev/plans/blocked-no-residue.json';
 import coloradoPlan from '../../../dev/plans/family-colorado.json';
 import { buildBeneficiary } from '../../../test/builders';
+import { describeChanges } from '../../../test/documentChanges';
 import { CURRENT_DATE, renderDocumentText } from '../../../test/documentText';
-import { describeChanges, markGenerated } from '../../../test/generatedDocuments';
+import { markGenerated } from '../../../test/generatedPlans';
 import {
   addPerson,
   updateAnswers,

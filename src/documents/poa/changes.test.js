@@ -1,6 +1,7 @@
 import coloradoPlan from '../../../dev/plans/family-colorado.json';
 import { buildBeneficiary } from '../../../test/builders';
-import { describeChanges, markGenerated } from '../../../test/generatedDocuments';
+import { describeChanges } from '../../../test/documentChanges';
+import { markGenerated } from '../../../test/generatedPlans';
 import {
   addPerson,
   deletePerson,

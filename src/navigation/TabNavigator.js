@@ -6,6 +6,7 @@ import { DocumentsScreen } from '../screens/Documents/DocumentsScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { TabBar } from './TabBar';
+import { TabStoreProvider } from './TabStoreProvider';
 import { useMonitoringLinks } from './useMonitoringLinks';
 
 const Tab = createBottomTabNavigator();
@@ -15,7 +16,11 @@ export function TabNavigator() {
   useMonitoringLinks();
 
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={(props) => <TabStoreProvider {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Assets" component={AssetsScreen} />
       <Tab.Screen name="Beneficiaries" component={BeneficiariesScreen} />

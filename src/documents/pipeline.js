@@ -30,9 +30,19 @@ export function validatePlan(type, plan, currentDate) {
   ];
 }
 
-/** Returns the JSON-safe facts that the current template prints. Accepts a blocked plan. */
+// A will's status, its change lists and the estate plan all need the same input after each save.
+const inputsByPlan = new WeakMap();
+
+/**
+ * Returns the JSON-safe facts that the current template prints. Accepts a blocked plan. The result
+ * is cached for each `plan` object, so neither may be mutated.
+ */
 export function buildDocumentInput(type, plan, currentDate) {
-  return getDefinition(type).buildInput(createPipelineContext(type, plan, currentDate));
+  if (!inputsByPlan.has(plan)) inputsByPlan.set(plan, {});
+  const inputs = inputsByPlan.get(plan);
+  const key = `${type}:${currentDate}`;
+  inputs[key] ??= getDefinition(type).buildInput(createPipelineContext(type, plan, currentDate));
+  return inputs[key];
 }
 
 export function getTemplateVersion(type) {

@@ -14,6 +14,7 @@ export function AssetsScreen({ navigation }) {
   const { t } = useTranslation('assets');
   const assets = useSelector(selectAssets);
   const totals = useSelector(selectAssetTotals);
+  const typeNames = t('common:assetType', { returnObjects: true });
   const summary = [
     t('assetCount', { count: assets.length }),
     ...totals.map(({ value, currency }) => formatMoney(value, currency)),
@@ -27,7 +28,7 @@ export function AssetsScreen({ navigation }) {
       records={assets}
       renderItem={renderAsset}
       getSearchText={({ name, type, institution }) =>
-        [name, t(`common:assetType.${type}`), institution].join(' ')
+        [name, typeNames[type], institution].join(' ')
       }
       emptyState={{
         illustration: <AssetsIllustration />,

@@ -13,6 +13,7 @@ export function BeneficiariesScreen({ navigation }) {
   const beneficiaries = useSelector(selectBeneficiaries);
   const charityCount = beneficiaries.filter((person) => person.relationship === 'charity').length;
   const personCount = beneficiaries.length - charityCount;
+  const relationshipNames = t('common:relationship', { returnObjects: true });
   const summary = [
     personCount > 0 && t('personCount', { count: personCount }),
     charityCount > 0 && t('charityCount', { count: charityCount }),
@@ -28,7 +29,7 @@ export function BeneficiariesScreen({ navigation }) {
       records={beneficiaries}
       renderItem={renderBeneficiary}
       getSearchText={({ fullName, relationship }) =>
-        [fullName, t(`common:relationship.${relationship}`)].join(' ')
+        [fullName, relationshipNames[relationship]].join(' ')
       }
       emptyState={{
         illustration: <BeneficiariesIllustration />,

@@ -4,8 +4,9 @@ import { trimText } from '../shared/snapshot';
 import { CHOICES_BY_TYPE, EFFECTIVE_CONDITIONS } from './choices';
 
 /** Returns `selectedValues` in the order of `values`, so that tap order outdates nothing. */
-export function normalizeSelection(values, selectedValues = []) {
-  return values.filter((value) => selectedValues.includes(value));
+export function normalizeSelection(values, selectedValues) {
+  const selectedValueSet = new Set(selectedValues);
+  return values.filter((value) => selectedValueSet.has(value));
 }
 
 export function normalizeChoice(values, value) {

@@ -7,10 +7,12 @@ from marshmallow import fields, validate
 from werkzeug import Response
 
 from dev.inbox import Inbox
-from dev.monitors import create_sample_planner, summarize_monitors
+from dev.monitors import skip_grace_reminders, summarize_monitors
+from dev.sample_planner import create_sample_planner
 from dev.stand_ins import AdjustableClock, MemoryMailbox
 from heirwell.api import ArgumentsParser
 from heirwell.clock import format_timestamp
+from heirwell.database import db
 from heirwell.pages import render_page
 from heirwell.schemas import CamelCaseSchema, EmailAddress, Text
 from heirwell.services import get_services
@@ -65,6 +67,8 @@ def advance_clock() -> dict[str, str] | Response:
     """Move the monitoring clock and run each job once. Takes JSON or the console's form."""
     arguments = parser.parse(ClockSchema(), request, location="json" if request.is_json else "form")
     clock = cast(AdjustableClock, get_services().clock)
+    skip_grace_reminders(until=clock() + arguments["advance_seconds"])
+    db.session.commit()
     clock.advance_time(arguments["advance_seconds"])
     run_all_jobs(current_app)
     return {"currentTime": format_timestamp(clock())} if request.is_json else _redirect_to_console()

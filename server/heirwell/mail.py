@@ -27,10 +27,13 @@ class PermanentMailError(MailError):
 
 
 class MailConnection(Protocol):
+    def connect(self) -> None:
+        """Connect and log in without sending a message, or raise a MailError."""
+
     def send_mail(self, mail: Mail) -> None:
         """Send `mail` or raise a MailError. The connection stays usable after an error."""
 
 
 class MailSender(Protocol):
     def open_connection(self) -> AbstractContextManager[MailConnection]:
-        """Return a connection for a batch of messages. Only its `send_mail` can fail."""
+        """Return a connection for a batch of messages. It connects on first use."""

@@ -1,7 +1,8 @@
 import logging
 import smtplib
 import ssl
-from contextlib import AbstractContextManager, closing
+from collections.abc import Iterator
+from contextlib import AbstractContextManager, closing, contextmanager
 from email.headerregistry import HeaderRegistry
 from email.message import EmailMessage
 from email.policy import SMTP
@@ -37,18 +38,14 @@ class SmtpConnection:
         self._hostname = urlsplit(settings.public_url).hostname
         self._client: smtplib.SMTP | None = None
 
+    def connect(self) -> None:
+        with self._translate_errors():
+            self._ensure_client()
+
     def send_mail(self, mail: Mail) -> None:
         message = self._build_message(mail)
-        try:
-            if self._client is None:
-                self._client = self._connect_client()
-                self._start_session(self._client)
-            self._client.send_message(message, to_addrs=[mail.recipient])
-        except OSError as error:
-            self._drop_client()
-            if _is_permanent_refusal(error):
-                raise PermanentMailError from error
-            raise TransientMailError from error
+        with self._translate_errors():
+            self._ensure_client().send_message(message, to_addrs=[mail.recipient])
 
     def close(self) -> None:
         if self._client is None:
@@ -58,6 +55,22 @@ class SmtpConnection:
         except OSError:
             logger.warning("SMTP QUIT failed after every message was accepted")
         self._drop_client()
+
+    @contextmanager
+    def _translate_errors(self) -> Iterator[None]:
+        try:
+            yield
+        except OSError as error:
+            self._drop_client()
+            if _is_permanent_refusal(error):
+                raise PermanentMailError from error
+            raise TransientMailError from error
+
+    def _ensure_client(self) -> smtplib.SMTP:
+        if self._client is None:
+            self._client = self._connect_client()
+            self._start_session(self._client)
+        return self._client
 
     def _connect_client(self) -> smtplib.SMTP:
         host, port = self._settings.smtp_host, self._settings.smtp_port
@@ -111,7 +124,7 @@ def _sanitize_header(text: str) -> str:
 
 
 def _is_permanent_refusal(error: OSError) -> bool:
-    # A 5xx reply to AUTH or MAIL FROM is a configuration fault, which a later retry can outlast.
+    # A 5xx reply to AUTH or MAIL FROM is a configuration fault, which can be fixed before a retry.
     if isinstance(error, smtplib.SMTPRecipientsRefused):
         return all(reply_code >= 500 for reply_code, _ in error.recipients.values())
     return isinstance(error, smtplib.SMTPDataError) and error.smtp_code >= 500

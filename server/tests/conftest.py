@@ -1,4 +1,4 @@
-"""Each test gets a new app on an empty, migrated database, with a real SMTP server on loopback.
+"""Each test gets new services, an empty, migrated database and a real SMTP server on loopback.
 
 A module changes the app by overriding the `settings` or `services` fixture.
 """
@@ -13,7 +13,7 @@ import pytest
 import trustme
 from sqlalchemy import create_engine, make_url
 
-from dev.app import create_dev_app, create_dev_services
+from dev.app import create_dev_services
 from dev.database import DatabaseSetupError, create_database_if_missing
 from dev.inbox import Inbox
 from dev.settings import DEFAULT_DATABASE_URL, create_dev_settings
@@ -38,14 +38,19 @@ def database_url(worker_id):
 
 
 @pytest.fixture(scope="session")
-def migrated_engine(database_url):
+def shared_app(database_url):
+    """Built once, because a new app compiles every statement and template again."""
+    settings = create_dev_settings(smtp_port=0, database_url=database_url)
+    return create_app(settings, create_dev_services(settings, Inbox()))
+
+
+@pytest.fixture(scope="session")
+def migrated_engine(database_url, shared_app):
     engine = create_engine(parse_database_url(database_url), isolation_level="AUTOCOMMIT")
     with engine.connect() as connection:
         connection.exec_driver_sql("DROP SCHEMA public CASCADE; CREATE SCHEMA public")
-    settings = create_dev_settings(smtp_port=0, database_url=database_url)
-    with create_dev_app(settings, Inbox()).app_context():
+    with shared_app.app_context():
         flask_migrate.upgrade()
-        db.engine.dispose()
     yield engine
     engine.dispose()
 
@@ -60,11 +65,16 @@ def database(migrated_engine):
 
 
 @pytest.fixture
-def unreachable_database_url():
+def closed_port():
     # A bound socket that does not listen refuses every connection.
     with socket.socket() as bound_socket:
         bound_socket.bind(("127.0.0.1", 0))
-        yield f"postgresql://127.0.0.1:{bound_socket.getsockname()[1]}/heirwell"
+        yield bound_socket.getsockname()[1]
+
+
+@pytest.fixture
+def unreachable_database_url(closed_port):
+    return f"postgresql://127.0.0.1:{closed_port}/heirwell"
 
 
 @pytest.fixture
@@ -100,23 +110,24 @@ def services(settings, inbox):
 
 @pytest.fixture
 def build_app(database, settings, services):
-    """Return a function that builds an app, with its keyword arguments replacing settings."""
+    """Return a function that builds a separate app. Its keyword arguments replace settings."""
     engines = []
 
-    def build(**setting_overrides):
+    def build_with_overrides(**setting_overrides):
         app = create_app(settings.model_copy(update=setting_overrides), services)
         with app.app_context():
             engines.extend(db.engines.values())
         return app
 
-    yield build
+    yield build_with_overrides
     for engine in engines:
         engine.dispose()
 
 
 @pytest.fixture
-def app(build_app):
-    return build_app()
+def app(shared_app, database, settings, services):
+    shared_app.extensions.update(settings=settings, services=services)
+    return shared_app
 
 
 @pytest.fixture
@@ -150,9 +161,9 @@ def create_server_context(tmp_path, monkeypatch):
     authority.cert_pem.write_to_path(tmp_path / "authority.pem")
     monkeypatch.setenv("SSL_CERT_FILE", str(tmp_path / "authority.pem"))
 
-    def create(hostname):
+    def create_context(hostname):
         context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
         authority.issue_cert(hostname).configure_cert(context)
         return context
 
-    return create
+    return create_context

@@ -9,6 +9,7 @@ from heirwell.auth.users import lock_user_if_present
 from heirwell.clock import get_current_time
 from heirwell.database import acquire_advisory_lock, db
 from heirwell.files.models import StoredFile
+from heirwell.monitoring.links import delete_expired_links
 from heirwell.records.models import Document, SignedCopy
 from heirwell.services import get_services
 
@@ -23,11 +24,12 @@ IS_FILE_REFERENCED = or_(
 
 
 def delete_expired_data() -> int:
-    """Delete and commit expired codes, sessions and files. Return the count of deleted files."""
+    """Delete expired rows, then files in one transaction per user. Return the file count."""
     # Two workers could otherwise update the same rows in different orders and deadlock.
     acquire_advisory_lock("delete_expired_data")
     delete_expired_codes()
     delete_expired_sessions()
+    delete_expired_links()
     _mark_unreferenced_files()
     user_ids = db.session.scalars(
         select(StoredFile.user_id).where(_build_expiry_condition()).distinct()

@@ -4,14 +4,14 @@ from flask import Blueprint
 from heirwell.database import db
 from heirwell.maintenance.cleanup import delete_expired_data
 from heirwell.maintenance.key_rotation import reencrypt_files, reencrypt_rows
-from heirwell.maintenance.restore import advance_revisions
+from heirwell.maintenance.restore import advance_revisions, restart_monitors, suspend_unsent_notices
 
 blueprint = Blueprint("maintenance", __name__, cli_group=None)
 
 
 @blueprint.cli.command("delete-expired-data")
 def run_cleanup() -> None:
-    """Delete expired sign-in codes and sessions, and PDFs unreferenced for 30 days."""
+    """Delete expired sign-in codes, sessions and links, and PDFs unreferenced for 30 days."""
     click.echo(f"Files deleted: {delete_expired_data()}")
 
 
@@ -22,8 +22,13 @@ def run_key_rotation() -> None:
     click.echo(f"Files re-encrypted: {reencrypt_files()}")
 
 
-@blueprint.cli.command("advance-revisions")
-def run_revision_advance() -> None:
-    """Let devices resume pulling after the database was restored from a backup."""
+@blueprint.cli.command("finish-restore")
+def finish_restore() -> None:
+    """Prepare a database that was restored from a backup. Run it before any worker starts."""
     advance_revisions()
+    restart_monitors()
+    notice_ids = suspend_unsent_notices()
     db.session.commit()
+    click.echo(f"Notices suspended: {len(notice_ids)}")
+    for notice_id in notice_ids:
+        click.echo(notice_id)

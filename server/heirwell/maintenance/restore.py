@@ -1,12 +1,29 @@
-from uuid import uuid4
+"""Repairs a restored database, which lacks everything that happened after its backup."""
 
-from sqlalchemy import insert, literal, select
+from collections.abc import Sequence
+from uuid import UUID, uuid4
+
+from sqlalchemy import delete, insert, literal, select, update
 
 from heirwell.auth.models import User
 from heirwell.clock import get_current_time
 from heirwell.database import db
+from heirwell.monitoring.models import Monitor
+from heirwell.monitoring.state_machine import (
+    RUNNING_STATES,
+    Event,
+    MonitorSnapshot,
+    compute_transition,
+)
+from heirwell.monitoring.store import SELECT_MONITORS, save_monitors
+from heirwell.monitoring.transitions import ROUND_MESSAGE_KINDS
+from heirwell.notifications.models import MessageKind, MessageStatus, OutboxMessage
+from heirwell.notifications.outbox import IS_UNSENT
 from heirwell.records.enums import RecordType
 from heirwell.records.models import RecordVersion
+from heirwell.services import get_services
+
+BATCH_SIZE = 1000
 
 
 def advance_revisions() -> None:
@@ -26,3 +43,21 @@ def advance_revisions() -> None:
     }
     rows = select(User.id, *map(literal, tombstone.values()))
     db.session.execute(insert(RecordVersion).from_select(["user_id", *tombstone], rows))
+
+
+def restart_monitors() -> None:
+    """Start a new interval for every running monitor, whose latest check-in may have been lost."""
+    now = get_services().clock()
+    query = SELECT_MONITORS.where(Monitor.state.in_(RUNNING_STATES)).with_for_update()
+    for rows in db.session.execute(query.execution_options(yield_per=BATCH_SIZE)).partitions():
+        monitors = [MonitorSnapshot(*row) for row in rows]
+        transitions = [compute_transition(item, Event.RESTORE_BACKUP, now) for item in monitors]
+        save_monitors([transition.monitor for transition in transitions])
+    db.session.execute(delete(OutboxMessage).where(OutboxMessage.kind.in_(ROUND_MESSAGE_KINDS)))
+
+
+def suspend_unsent_notices() -> Sequence[UUID]:
+    """Mark as failed the notices that may have been sent or cancelled since. Return their ids."""
+    statement = update(OutboxMessage).filter_by(kind=MessageKind.NOTICE).where(IS_UNSENT)
+    statement = statement.values(status=MessageStatus.FAILED)
+    return db.session.scalars(statement.returning(OutboxMessage.id)).all()

@@ -21,7 +21,7 @@ from heirwell.monitoring.tokens import (
 from heirwell.services import get_services
 
 LINK_LIFETIME = timedelta(days=30)
-# Until its row is deleted, an expired link has a page that says what became of it.
+# Until its row is deleted, an expired link answers 410 with its status, not 404.
 EXPIRED_LINK_RETENTION = timedelta(days=180)
 
 
@@ -89,7 +89,7 @@ def lock_link_by_reply_code(reply_code: str) -> LockedLink | None:
     return _lock_matching_link(Link.reply_code_hash == hash_reply_code(reply_code))
 
 
-def delete_old_links() -> None:
+def delete_expired_links() -> None:
     cutoff = get_services().clock() - EXPIRED_LINK_RETENTION
     db.session.execute(delete(Link).where(Link.expires_at < cutoff))
 

@@ -67,6 +67,7 @@ class Monitor(Base):
     last_check_in: Mapped[datetime | None]
     next_due: Mapped[datetime | None]
     grace_started_at: Mapped[datetime | None]
+    grace_ends_at: Mapped[datetime | None]
     verifiers_asked_at: Mapped[datetime | None]
     triggered_at: Mapped[datetime | None]
     next_action_at: Mapped[datetime | None] = mapped_column(index=True)

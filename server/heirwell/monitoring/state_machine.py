@@ -27,6 +27,7 @@ class Event(Enum):
     TIMEOUT = auto()
     DENY = auto()
     CONFIRM = auto()
+    RESTORE_BACKUP = auto()
 
 
 class Effect(Enum):
@@ -51,6 +52,7 @@ class MonitorSnapshot:
     last_check_in: datetime | None = None
     next_due: datetime | None = None
     grace_started_at: datetime | None = None
+    grace_ends_at: datetime | None = None
     verifiers_asked_at: datetime | None = None
     triggered_at: datetime | None = None
     next_action_at: datetime | None = None
@@ -81,6 +83,7 @@ ALLOWED_STATES = {
     Event.TIMEOUT: RUNNING_STATES,
     Event.DENY: {MonitorState.AWAITING_CONFIRMATION},
     Event.CONFIRM: {MonitorState.AWAITING_CONFIRMATION},
+    Event.RESTORE_BACKUP: RUNNING_STATES,
 }
 
 
@@ -90,7 +93,7 @@ def compute_transition(monitor: MonitorSnapshot, event: Event, now: datetime) ->
     match event:
         case Event.ENABLE | Event.CHECK_IN:
             return Transition(replace(_start_interval(monitor, now), last_check_in=now))
-        case Event.DENY:
+        case Event.DENY | Event.RESTORE_BACKUP:
             return Transition(_start_interval(monitor, now))
         case Event.DISABLE:
             return Transition(_start_round(monitor, MonitorState.OFF, next_due=None))
@@ -102,10 +105,13 @@ def compute_transition(monitor: MonitorSnapshot, event: Event, now: datetime) ->
 
 
 def compute_timeline(monitor: MonitorSnapshot, now: datetime) -> Timeline:
-    """Return when each step happened, or will if the planner stays silent from `now` on."""
+    """Return when each step happened, or will if no check-in follows `now`."""
     next_due = monitor.next_due or now + monitor.interval_days * DAY
     grace_starts_at = monitor.grace_started_at or max(next_due + DAY, now)
-    grace_ends_at = grace_starts_at + monitor.grace_days * DAY
+    grace_ends_at = monitor.grace_ends_at or grace_starts_at + monitor.grace_days * DAY
+    if monitor.state is MonitorState.GRACE and monitor.next_action_at:
+        # A day whose reminder was missed in an outage does not count as a day of grace.
+        grace_ends_at += max((now - monitor.next_action_at).days, 0) * DAY
     return Timeline(next_due, grace_starts_at, monitor.verifiers_asked_at or grace_ends_at)
 
 
@@ -123,6 +129,7 @@ def _start_round(
         next_due=next_due,
         next_action_at=next_due,
         grace_started_at=None,
+        grace_ends_at=None,
         verifiers_asked_at=None,
     )
 
@@ -139,15 +146,23 @@ def _compute_timeout(monitor: MonitorSnapshot, now: datetime) -> Transition:
 
     if monitor.state is MonitorState.CHECKIN_DUE:
         monitor = replace(
-            monitor, state=MonitorState.GRACE, grace_started_at=now, next_action_at=now + DAY
+            monitor,
+            state=MonitorState.GRACE,
+            grace_started_at=now,
+            grace_ends_at=timeline.verifiers_asked_at,
+            next_action_at=now + DAY,
         )
         return Transition(monitor, Effect.START_GRACE)
 
     if now < timeline.verifiers_asked_at:
         # Whole days from the start of grace, so that the job's delays do not accumulate.
         elapsed_days = (now - timeline.grace_starts_at).days
-        next_action_at = timeline.grace_starts_at + (elapsed_days + 1) * DAY
-        return Transition(replace(monitor, next_action_at=next_action_at), Effect.REMIND_IN_GRACE)
+        monitor = replace(
+            monitor,
+            grace_ends_at=timeline.verifiers_asked_at,
+            next_action_at=timeline.grace_starts_at + (elapsed_days + 1) * DAY,
+        )
+        return Transition(monitor, Effect.REMIND_IN_GRACE)
 
     monitor = replace(
         monitor,

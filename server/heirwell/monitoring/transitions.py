@@ -16,9 +16,12 @@ from heirwell.monitoring.store import save_monitors
 from heirwell.notifications.models import MessageKind
 from heirwell.notifications.outbox import delete_unsent_messages
 
+# The kinds that are obsolete once their round has ended.
+ROUND_MESSAGE_KINDS = (MessageKind.PLANNER_ALERT, MessageKind.REQUEST)
 
-def end_round(monitor: MonitorSnapshot, event: Event, now: datetime) -> MonitorSnapshot:
-    """Apply the `event` of a planner or a verifier, which settles every open question."""
+
+def end_round(monitor: MonitorSnapshot, event: Event, now: datetime) -> None:
+    """Apply the `event` of a planner or verifier, and delete the round's unsent messages."""
     try:
         monitor = compute_transition(monitor, event, now).monitor
     except InvalidTransitionError as error:
@@ -26,7 +29,7 @@ def end_round(monitor: MonitorSnapshot, event: Event, now: datetime) -> MonitorS
         raise ApiError(code) from error
     save_monitors([monitor])
 
-    obsolete_kinds = [MessageKind.PLANNER_ALERT, MessageKind.REQUEST]
+    obsolete_kinds = [*ROUND_MESSAGE_KINDS]
     if monitor.state not in RUNNING_STATES:
         obsolete_kinds.append(MessageKind.INTRODUCTION)
     delete_unsent_messages(monitor.user_id, obsolete_kinds)
@@ -35,4 +38,3 @@ def end_round(monitor: MonitorSnapshot, event: Event, now: datetime) -> MonitorS
         .filter_by(user_id=monitor.user_id)
         .values(response=VerifierResponse.NONE, responded_at=None)
     )
-    return monitor

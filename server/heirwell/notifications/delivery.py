@@ -122,6 +122,8 @@ def _record_success(message: OutboxMessage, now: datetime) -> None:
     if message.kind not in TRACKED_KINDS:
         db.session.delete(message)
         return
+    # After a restore, this line is the operator's evidence that a notice must not be requeued.
+    logger.info("Message %s was sent", message.id)
     message.status = MessageStatus.SENT
     message.sent_at = now
     # The text holds a link token, which is otherwise stored only as a hash.

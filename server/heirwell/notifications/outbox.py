@@ -1,5 +1,6 @@
 """Writes to the outbox. A caller that queues or cancels holds the monitor's lock."""
 
+import logging
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
@@ -12,6 +13,8 @@ from heirwell.database import db
 from heirwell.live_updates.signals import announce_account_change
 from heirwell.notifications.envelopes import MessageContent, Recipients, render_envelope
 from heirwell.notifications.models import MessageKind, MessageStatus, OutboxMessage
+
+logger = logging.getLogger(__name__)
 
 IS_FAILED = OutboxMessage.status == MessageStatus.FAILED
 # A failed message is included, because an operator can requeue it.
@@ -46,8 +49,13 @@ def delete_message_if_unsent(message_id: UUID) -> None:
 
 def cancel_unsent_messages(user_id: UUID, kind: MessageKind) -> None:
     """Stop the delivery, and keep the rows for the planner's log."""
-    statement = update(OutboxMessage).filter_by(user_id=user_id, kind=kind).where(IS_UNSENT)
-    db.session.execute(statement.values(status=MessageStatus.CANCELLED, envelopes={}))
+    is_selected = (OutboxMessage.user_id == user_id) & (OutboxMessage.kind == kind)
+    _finalize_messages(is_selected & IS_UNSENT, MessageStatus.CANCELLED)
+
+
+def finalize_failed_message(message_id: UUID, status: MessageStatus) -> bool:
+    """Give a failed message its final `status`. Return False if no such message exists."""
+    return _finalize_messages((OutboxMessage.id == message_id) & IS_FAILED, status) > 0
 
 
 def requeue_failed_messages(now: datetime) -> int:
@@ -76,6 +84,16 @@ def count_retrying_messages() -> int:
 def count_recent_messages(user_id: UUID, kind: MessageKind, since: datetime) -> int:
     is_selected = (OutboxMessage.user_id == user_id) & (OutboxMessage.kind == kind)
     return _count_messages(is_selected & (OutboxMessage.created_at > since))
+
+
+def _finalize_messages(condition: ColumnElement[bool], status: MessageStatus) -> int:
+    statement = update(OutboxMessage).where(condition).values(status=status, envelopes={})
+    if status is MessageStatus.SENT:
+        statement = statement.values(sent_at=OutboxMessage.next_attempt_at)
+    message_ids = db.session.scalars(statement.returning(OutboxMessage.id)).all()
+    for message_id in message_ids:
+        logger.info("Message %s was %s", message_id, status)
+    return len(message_ids)
 
 
 def _count_messages(condition: ColumnElement[bool]) -> int:

@@ -11,9 +11,9 @@ from heirwell.clock import get_current_time
 from heirwell.database import db
 from heirwell.maintenance.cleanup import delete_expired_data
 from heirwell.monitoring.job import advance_due_monitors
-from heirwell.monitoring.links import delete_old_links
 from heirwell.monitoring.replies import read_replies
 from heirwell.notifications.delivery import deliver_due_messages, shutdown_requested
+from heirwell.services import get_services
 from heirwell.worker.models import JobName
 from heirwell.worker.runs import record_run
 
@@ -23,23 +23,25 @@ logger = logging.getLogger(__name__)
 @dataclass(frozen=True)
 class Job:
     name: JobName
-    function: Callable[[], None]
+    function: Callable[[], object]
     interval: timedelta
     # A run skips the rows that another run holds, so `run_all_jobs` waits for a scheduled run.
     lock: threading.Lock = field(default_factory=threading.Lock)
 
 
-def _delete_old_data() -> None:
-    delete_expired_data()
-    delete_old_links()
+def _check_mail_and_advance_monitors() -> None:
+    # A mail outage fails the run, so that grace does not elapse while no reminder can be sent.
+    with get_services().mail_sender.open_connection() as connection:
+        connection.connect()
+    advance_due_monitors()
 
 
 # In this order, one pass of `run_all_jobs` also sends every message that it queues.
 JOBS = [
     Job(JobName.REPLIES, read_replies, timedelta(minutes=1)),
-    Job(JobName.MONITORS, advance_due_monitors, timedelta(hours=1)),
+    Job(JobName.MONITORS, _check_mail_and_advance_monitors, timedelta(hours=1)),
     Job(JobName.OUTBOX, deliver_due_messages, timedelta(seconds=5)),
-    Job(JobName.CLEANUP, _delete_old_data, timedelta(days=1)),
+    Job(JobName.CLEANUP, delete_expired_data, timedelta(days=1)),
 ]
 
 

@@ -24,6 +24,7 @@ def upgrade() -> None:
         sa.Column("last_check_in", sa.DateTime(timezone=True), nullable=True),
         sa.Column("next_due", sa.DateTime(timezone=True), nullable=True),
         sa.Column("grace_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("grace_ends_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("verifiers_asked_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("triggered_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("next_action_at", sa.DateTime(timezone=True), nullable=True),

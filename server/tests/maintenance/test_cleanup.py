@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.builders import build_document, build_pdf, build_signed_copy
+from tests.support.commands import run_command
 from tests.support.plans import list_nonempty_tables
 from tests.support.smtp import request_code
 
@@ -9,8 +10,7 @@ from tests.support.smtp import request_code
 def run_cleanup(app, advance_real_time):
     def run(after_days=0):
         advance_real_time(days=after_days)
-        runner = app.test_cli_runner()
-        return runner.invoke(args="delete-expired-data", catch_exceptions=False).output
+        return run_command(app, "delete-expired-data")
 
     return run
 

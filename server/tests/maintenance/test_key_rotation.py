@@ -3,6 +3,7 @@ from cryptography.fernet import Fernet
 from pydantic import SecretStr
 
 from tests.support.builders import build_pdf
+from tests.support.commands import run_command
 from tests.support.device import Device
 from tests.support.plans import save_complete_plan
 
@@ -25,10 +26,6 @@ def new_key_device(build_app):
     return Device.sign_in(build_app(encryption_keys=[NEW_KEY]), "elena@example.com")
 
 
-def rotate_key(app):
-    app.test_cli_runner().invoke(args="rotate-encryption-key", catch_exceptions=False)
-
-
 def test_data_is_readable_while_the_old_key_is_listed(app_with_both_keys, original_changes):
     assert (
         Device.sign_in(app_with_both_keys, "elena@example.com").pull_changes() == original_changes
@@ -42,12 +39,12 @@ def test_data_is_unreadable_without_its_key(new_key_device):
 def test_rotated_records_need_only_the_new_key(
     app_with_both_keys, new_key_device, original_changes
 ):
-    rotate_key(app_with_both_keys)
+    run_command(app_with_both_keys, "rotate-encryption-key")
 
     assert new_key_device.pull_changes() == original_changes
 
 
 def test_rotated_files_need_only_the_new_key(app_with_both_keys, new_key_device):
-    rotate_key(app_with_both_keys)
+    run_command(app_with_both_keys, "rotate-encryption-key")
 
     assert new_key_device.get("/files/signed-will").data == build_pdf("Rotated")

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.builders import build_asset
+from tests.support.commands import run_command
 
 CURSOR_BEFORE_RESTORE = 50
 
@@ -8,7 +9,7 @@ CURSOR_BEFORE_RESTORE = 50
 @pytest.fixture(autouse=True)
 def restored_account(app, device):
     device.save_record("asset", "house", build_asset())
-    app.test_cli_runner().invoke(args="advance-revisions", catch_exceptions=False)
+    run_command(app, "finish-restore")
 
 
 def test_device_with_a_later_cursor_receives_new_saves(device):

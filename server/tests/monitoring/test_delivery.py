@@ -5,6 +5,7 @@ import pytest
 
 from heirwell.mail import TransientMailError
 from heirwell.notifications.push import RejectingPushSender
+from tests.support.commands import run_command
 from tests.support.monitoring import BENEFICIARY, PHONE, PLANNER, VERIFIER
 
 
@@ -23,10 +24,6 @@ class FailingMailSender:
 @pytest.fixture
 def monitor(awaiting_monitor):
     return awaiting_monitor
-
-
-def run_requeue_command(app):
-    return app.test_cli_runner().invoke(args=["requeue-failed-messages"]).output
 
 
 def get_failed_count(client):
@@ -129,7 +126,7 @@ def test_requeue_command_sends_only_the_failed_messages(monitor, smtp_sink, app,
     smtp_sink.refusals.clear()
     inbox.messages.clear()
 
-    output = run_requeue_command(app)
+    output = run_command(app, "requeue-failed-messages")
     monitor.run_jobs()
 
     assert (output, monitor.list_recipients()) == ("Messages requeued: 1\n", [BENEFICIARY])
@@ -141,7 +138,7 @@ def test_failed_request_cannot_be_requeued_after_a_check_in(active_monitor, smtp
 
     active_monitor.post_check_in()
 
-    assert run_requeue_command(app) == "Messages requeued: 0\n"
+    assert run_command(app, "requeue-failed-messages") == "Messages requeued: 0\n"
 
 
 def test_undecryptable_message_fails_without_blocking_the_others(monitor, database):

@@ -14,6 +14,7 @@ from hypothesis.stateful import (
 from heirwell.monitoring.job import advance_due_monitors
 from heirwell.monitoring.replies import read_replies
 from heirwell.notifications.delivery import deliver_due_messages
+from tests.support.commands import run_command
 from tests.support.device import Device
 from tests.support.monitoring import (
     ANA,
@@ -119,7 +120,7 @@ class MonitorHistory(RuleBasedStateMachine):
 
     @rule()
     def requeue_failures(self):
-        self._app.test_cli_runner().invoke(args=["requeue-failed-messages"])
+        run_command(self._app, "requeue-failed-messages")
         self._monitor.run_jobs()
 
     @invariant()

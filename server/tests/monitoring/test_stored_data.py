@@ -2,7 +2,7 @@ import pytest
 
 from heirwell.database import Base
 from heirwell.logs import RedactingFormatter
-from heirwell.monitoring.links import delete_old_links
+from heirwell.monitoring.links import delete_expired_links
 from tests.support.monitoring import (
     BENEFICIARY,
     SECOND_BENEFICIARY,
@@ -69,6 +69,6 @@ def test_cleanup_deletes_a_link_180_days_after_its_expiry(
 ):
     awaiting_monitor.advance_clock(days=age_days)
 
-    awaiting_monitor.run_job(delete_old_links)
+    awaiting_monitor.run_job(delete_expired_links)
 
     assert client.get(awaiting_monitor.find_link(VERIFIER)).status_code == expected_status

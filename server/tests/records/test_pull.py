@@ -1,5 +1,4 @@
 import pytest
-from sqlalchemy import Engine, event
 
 from tests.support.builders import (
     build_allocations,
@@ -11,6 +10,7 @@ from tests.support.builders import (
     build_stamp,
 )
 from tests.support.concurrency import run_concurrently
+from tests.support.queries import count_queries
 
 COMPLETE_RECORDS = [
     (
@@ -62,18 +62,6 @@ def save_assets(device, indexes):
         )
 
 
-def count_pull_queries(device):
-    statements = []
-
-    def record_statement(statement, **_):
-        statements.append(statement)
-
-    event.listen(Engine, "before_cursor_execute", record_statement, named=True)
-    device.pull_changes()
-    event.remove(Engine, "before_cursor_execute", record_statement)
-    return len(statements)
-
-
 @pytest.mark.parametrize(("record_type", "record_id", "data"), COMPLETE_RECORDS)
 def test_pull_returns_every_field_as_saved(device, record_type, record_id, data):
     change = device.save_record(record_type, record_id, data)
@@ -120,11 +108,11 @@ def test_pull_continues_from_the_revision_of_a_full_page(device, monkeypatch):
 def test_query_count_does_not_grow_with_the_page(device):
     device.save_record("beneficiary", "mia", build_beneficiary())
     save_assets(device, range(2))
-    small_page_query_count = count_pull_queries(device)
+    small_page_query_count = count_queries(device.pull_changes)
 
     save_assets(device, range(2, 40))
 
-    assert count_pull_queries(device) == small_page_query_count == 9
+    assert count_queries(device.pull_changes) == small_page_query_count == 9
 
 
 def test_concurrent_saves_take_consecutive_revisions(device):

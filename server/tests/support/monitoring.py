@@ -3,6 +3,7 @@
 import re
 from datetime import timedelta
 
+from dev.monitors import skip_grace_reminders
 from heirwell.database import db
 from heirwell.monitoring.job import advance_due_monitors
 from heirwell.monitoring.replies import read_replies
@@ -113,8 +114,13 @@ class MonitorDriver:
         for job_function in (read_replies, advance_due_monitors, deliver_due_messages):
             self.run_job(job_function)
 
-    def advance_clock(self, **duration):
+    def simulate_outage(self, **duration):
         self._services.clock.advance_time(timedelta(**duration))
+
+    def advance_clock(self, **duration):
+        """Move the clock as if the daily reminders of that period had been sent."""
+        self.simulate_outage(**duration)
+        self.run_job(lambda: skip_grace_reminders(until=self._services.clock()))
 
     def run_jobs_after(self, **duration):
         self.advance_clock(**duration)

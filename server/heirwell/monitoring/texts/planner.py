@@ -1,5 +1,5 @@
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import UTC, datetime
 
 from heirwell.notifications.envelopes import Button, MessageContent
 
@@ -28,10 +28,11 @@ def compose_reminder(planner_name: str, url: str) -> MessageContent:
 def compose_grace_reminder(
     planner_name: str, url: str, verifier_names: Sequence[str], verifiers_asked_at: datetime
 ) -> MessageContent:
+    asked_on = verifiers_asked_at.astimezone(UTC).date()
     # "Around", because the planner's time zone is unknown.
     next_step = (
         f"If we don’t hear from you, we’ll ask {_join_names(verifier_names)} about you "
-        f"around {verifiers_asked_at:%B} {verifiers_asked_at.day}."
+        f"around {asked_on:%B} {asked_on.day}."
     )
     return MessageContent(
         subject="Your Heirwell check-in is overdue",

@@ -2,8 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import familyPlan from '../../dev/plans/family-colorado.json';
 import { markGenerated } from '../../test/generatedPlans';
+import { updateAsset } from '../../test/planEdits';
 import { flushUpdates, navigateTo, pressButton, renderApp } from '../../test/renderApp';
 import { renderMonitorHome } from '../../test/renderMonitoring';
+import { ApiError } from '../api/ApiError';
 
 const DAY_MS = 86_400_000;
 
@@ -40,4 +42,17 @@ describe('usePdf', () => {
 
     expect(getViewer().props.uri).toMatch(/^file:\/\/\/cache\//);
   });
+});
+
+it('reports on Home a regenerated PDF that the server refuses', async () => {
+  const plan = updateAsset(markGenerated(familyPlan, 'will'), 'car', { name: 'Blue wagon' });
+  const { server } = await renderApp({ plan });
+  server.onRequest = (endpointName) => {
+    if (endpointName === 'putFile') throw new ApiError({ status: 422, code: 'limit_exceeded' });
+  };
+
+  await pressButton(/Regenerate/);
+  await pressButton('Go back');
+
+  expect(screen.getByText('A PDF didn’t sync')).toBeOnTheScreen();
 });

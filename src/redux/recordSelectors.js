@@ -28,7 +28,8 @@ export const selectBeneficiariesById = createSelector([selectBeneficiaries], ind
 
 /** Returns the record's data with its `id`, or undefined if it does not exist. */
 export function selectRecord(state, type, id) {
-  const data = state.records[type][id];
+  // A sync rejection can have the type `file`, which has no records.
+  const data = state.records[type]?.[id];
   return data && attachId(data, id);
 }
 

@@ -11,6 +11,28 @@ export function getShortName({ fullName, relationship }) {
   return relationship === 'charity' ? fullName : getFirstName(fullName);
 }
 
+// From the shortest to the most specific.
+const NAME_FORMATTERS = [
+  getShortName,
+  ({ fullName }) => fullName,
+  ({ fullName, relationship }) => `${fullName} (${relationship})`,
+  ({ fullName, dob }) => (dob ? `${fullName} (${dob.slice(0, 4)})` : fullName),
+];
+
+/** Maps each id of `people` to the shortest name that distinguishes that person from the others. */
+export function indexDistinctNames(people) {
+  const namesById = new Map();
+  let ambiguousPeople = people;
+  for (const formatName of NAME_FORMATTERS) {
+    for (const person of ambiguousPeople) namesById.set(person.id, formatName(person));
+    const names = ambiguousPeople.map(({ id }) => namesById.get(id).toLowerCase());
+    ambiguousPeople = ambiguousPeople.filter(
+      (person, index) => names.indexOf(names[index]) !== names.lastIndexOf(names[index]),
+    );
+  }
+  return namesById;
+}
+
 export function getInitials(fullName) {
   const letters = splitWords(fullName).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
   const initials = letters.length > 1 ? [letters[0], letters.at(-1)] : letters;

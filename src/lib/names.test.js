@@ -1,4 +1,4 @@
-import { formatList, getInitials, getShortName } from './names';
+import { formatList, getInitials, getShortName, indexDistinctNames } from './names';
 
 describe('getInitials', () => {
   it.each([
@@ -16,6 +16,21 @@ describe('getShortName', () => {
     expect(getShortName({ fullName: 'Valley Food Bank', relationship: 'charity' })).toBe(
       'Valley Food Bank',
     );
+  });
+});
+
+describe('indexDistinctNames', () => {
+  const ana = { id: 'ana', fullName: 'Ana Ruiz', relationship: 'sibling', dob: '1988-04-02' };
+
+  it.each([
+    ['first name', { fullName: 'Mia Ruiz' }, ['Ana', 'Mia']],
+    ['full name', { fullName: 'ana Vega' }, ['Ana Ruiz', 'ana Vega']],
+    ['relationship', { relationship: 'parent' }, ['Ana Ruiz (sibling)', 'Ana Ruiz (parent)']],
+    ['year of birth', { dob: '1990-01-01' }, ['Ana Ruiz (1988)', 'Ana Ruiz (1990)']],
+  ])('distinguishes two people by %s', (_, fields, expected) => {
+    const namesById = indexDistinctNames([ana, { ...ana, id: 'other', ...fields }]);
+
+    expect([...namesById.values()]).toEqual(expected);
   });
 });
 

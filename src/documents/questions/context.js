@@ -1,4 +1,5 @@
 import { STATE_NAMES } from '../../constants/regions';
+import { formatList, indexDistinctNames } from '../../lib/names';
 import { getDocumentOffer } from '../offers';
 import { validatePlan } from '../pipeline';
 import { createContext, findDocument } from '../shared/context';
@@ -18,6 +19,7 @@ export function createWizardContext(type, plan, currentDate) {
     type,
     document,
     offer,
+    namesById: indexDistinctNames(plan.beneficiaries),
     storedAnswers: document?.answers ?? {},
     findings: validatePlan(type, plan, currentDate),
     terms: { executor, guardian, agent: offer.agentTitle, state: STATE_NAMES[region] },
@@ -33,7 +35,11 @@ export function applyAnswerChanges({ type, plan, document, storedAnswers, curren
   return createWizardContext(type, { ...plan, documents }, currentDate);
 }
 
-function isLiving({ peopleById }, id) {
+export function formatNames({ namesById }, people) {
+  return formatList(people.map((person) => namesById.get(person.id)));
+}
+
+export function isLiving({ peopleById }, id) {
   return peopleById.has(id) && !peopleById.get(id).isDeceased;
 }
 

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { formatPercent } from '../../lib/allocations';
 import { optionalAmountSchema } from '../../lib/fieldSchemas';
 import { formatAmountInput } from '../../lib/money';
-import { getShortName } from '../../lib/names';
 import { isMinor } from '../shared/people';
 import {
   canBequeathAsset,
@@ -18,12 +17,11 @@ import { createChecklistField } from './fields';
 import { createPersonField } from './personFields';
 
 /** Formats `shares` as "David 50%, Mia 25%", without the people who were deleted. */
-export function formatShares({ peopleById }, shares) {
+export function formatShares({ namesById }, shares) {
   return shares
-    .filter((share) => peopleById.has(share.beneficiaryId))
+    .filter((share) => namesById.has(share.beneficiaryId))
     .map(
-      ({ beneficiaryId, percent }) =>
-        `${getShortName(peopleById.get(beneficiaryId))} ${formatPercent(percent)}`,
+      ({ beneficiaryId, percent }) => `${namesById.get(beneficiaryId)} ${formatPercent(percent)}`,
     )
     .join(', ');
 }

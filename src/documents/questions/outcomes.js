@@ -3,7 +3,7 @@ import { formatLongDate } from '../../lib/dates';
 import { formatMoney } from '../../lib/money';
 import { CHOICES_BY_TYPE, SPECIAL_POWERS } from '../poa/choices';
 import { normalizeSelection } from '../poa/input';
-import { formatShortNames, listMinorChildren } from '../shared/people';
+import { listMinorChildren } from '../shared/people';
 import {
   DEFAULT_LAPSE_RULE,
   getPetCare,
@@ -11,7 +11,7 @@ import {
   listBequests,
   listCashGifts,
 } from '../will/gifts';
-import { filterLivingRows, listLivingPeople } from './context';
+import { filterLivingRows, formatNames, listLivingPeople } from './context';
 import { formatShares } from './giftSteps';
 import { listFamilyMembers } from './willSteps';
 
@@ -28,8 +28,8 @@ function createEmptyOutcome(stepId, icon, params) {
   return { ...createOutcome(stepId, icon, `${stepId}.empty`, params), isEmpty: true };
 }
 
-function formatNames(context, ids) {
-  return formatShortNames(listLivingPeople(context, ids));
+function formatLivingNames(context, ids) {
+  return formatNames(context, listLivingPeople(context, ids));
 }
 
 function describeText(stepId, icon, text) {
@@ -42,17 +42,17 @@ function describeChoice(stepId, icon, value, params) {
 }
 
 function describeRole(context, { stepId, icon, primaryId, alternateId, params }) {
-  const name = formatNames(context, [primaryId]);
+  const name = formatLivingNames(context, [primaryId]);
   if (!name) return createEmptyOutcome(stepId, icon, params);
-  const alternate = alternateId === primaryId ? '' : formatNames(context, [alternateId]);
+  const alternate = alternateId === primaryId ? '' : formatLivingNames(context, [alternateId]);
   return {
     ...createOutcome(stepId, icon, stepId, { ...params, name }),
     detail: createText(alternate ? 'alternate' : 'noAlternate', { name, alternate }),
   };
 }
 
-function describeFamily({ plan }) {
-  const names = formatShortNames(listFamilyMembers(plan));
+function describeFamily(context) {
+  const names = formatNames(context, listFamilyMembers(context.plan));
   return names
     ? createOutcome('family', 'people', 'family', { names })
     : createEmptyOutcome('family', 'people');
@@ -65,7 +65,7 @@ function describeResidue(context) {
     if (shares.length === 0) return createEmptyOutcome(stepId, icon);
     return createOutcome(stepId, icon, stepId, {
       count: shares.length,
-      names: formatNames(context, listBeneficiaryIds(shares)),
+      names: formatLivingNames(context, listBeneficiaryIds(shares)),
       shares: formatShares(context, shares),
     });
   };
@@ -85,7 +85,7 @@ function describeGifts(context) {
   }));
   const cashGifts = filterLivingRows(listCashGifts(context.answers), context).map((gift) => ({
     ...createOutcome('gifts', 'cash', 'cashGift', {
-      name: formatNames(context, [gift.beneficiaryId]),
+      name: formatLivingNames(context, [gift.beneficiaryId]),
       amount: formatMoney(gift.amount),
     }),
     key: `cashGift:${gift.beneficiaryId}`,
@@ -96,7 +96,7 @@ function describeGifts(context) {
 
 function describePets(context) {
   const petCare = getPetCare(context.answers);
-  const name = formatNames(context, [petCare?.caretakerId]);
+  const name = formatLivingNames(context, [petCare?.caretakerId]);
   if (!name) return createEmptyOutcome('pets', 'paw');
   if (!petCare.amount) return createOutcome('pets', 'paw', 'pets.unfunded', { name });
   return createOutcome('pets', 'paw', 'pets.funded', { name, amount: formatMoney(petCare.amount) });
@@ -107,12 +107,10 @@ function listWillOutcomes(context) {
   const minorChildren = listMinorChildren(plan, currentDate);
   const excludedPeople = listLivingPeople(context, answers.excludedBeneficiaryIds ?? []);
   return [
-    describeFamily(context),
-    ...describeGifts(context),
     ...describeResidue(context),
     excludedPeople.length > 0 &&
       createOutcome('omissions', 'person-remove', 'omissions', {
-        names: formatShortNames(excludedPeople),
+        names: formatNames(context, excludedPeople),
         count: excludedPeople.length,
       }),
     minorChildren.length > 0 &&
@@ -121,7 +119,7 @@ function listWillOutcomes(context) {
         icon: 'heart',
         primaryId: answers.guardianId,
         alternateId: answers.alternateGuardianId,
-        params: { children: formatShortNames(minorChildren) },
+        params: { children: formatNames(context, minorChildren) },
       }),
     describeRole(context, {
       stepId: 'executor',
@@ -129,6 +127,8 @@ function listWillOutcomes(context) {
       primaryId: answers.executorId,
       alternateId: answers.alternateExecutorId,
     }),
+    ...describeGifts(context),
+    describeFamily(context),
     describeChoice('lapse', 'git-branch', answers.lapseRule ?? DEFAULT_LAPSE_RULE),
     describePets(context),
     describeText('wishes', 'leaf', answers.funeralWishes),

@@ -1,8 +1,9 @@
 import isEqual from 'fast-deep-equal';
 
 import { splitRowsEvenly } from '../../lib/shareForm';
-import { formatShortNames, listLivingRelatives } from '../shared/people';
+import { listLivingRelatives } from '../shared/people';
 import { listBeneficiaryIds } from '../will/gifts';
+import { formatNames } from './context';
 import { getCompanion } from './personFields';
 
 // A preset is an option with the `shares` that it stands for. A residue preset that also has
@@ -38,31 +39,34 @@ function listGroups({ plan, answers }) {
   ].filter((group) => group.people.length > 0);
 }
 
-function createGroupPreset({ name, people }) {
-  return {
+function listGroupPresets(context) {
+  return listGroups(context).map(({ name, people, isOffspring }) => ({
     value: name,
+    isOffspring,
     icon: people.length === 1 ? 'person' : 'people',
     textKey: `willQuestions:presets.${name}`,
-    params: { names: formatShortNames(people), count: people.length },
+    params: { names: formatNames(context, people), count: people.length },
     shares: splitAmong(people),
-  };
+  }));
 }
 
-function listCompanionPresets(companion, offspringPresets) {
+function listCompanionPresets(context, companion, offspringPresets) {
   const { relationship } = companion;
-  const preset = { icon: 'heart', shares: splitAmong([companion]) };
-  const name = formatShortNames([companion]);
+  const shares = splitAmong([companion]);
+  const name = formatNames(context, [companion]);
   return [
     ...offspringPresets.map((offspring) => ({
-      ...preset,
       value: `companion_${offspring.value}`,
+      icon: 'home',
+      shares,
       textKey: `willQuestions:presets.companionThen.${offspring.value}`,
       params: { ...offspring.params, name, relationship },
       contingentShares: offspring.shares,
     })),
     {
-      ...preset,
       value: 'companion',
+      icon: 'heart',
+      shares,
       textKey: 'willQuestions:presets.companion',
       params: { name, relationship },
     },
@@ -70,13 +74,13 @@ function listCompanionPresets(companion, offspringPresets) {
 }
 
 export function listResiduePresets(context) {
-  const groups = listGroups(context);
-  const offspringPresets = groups.filter((group) => group.isOffspring).map(createGroupPreset);
+  const groupPresets = listGroupPresets(context);
+  const offspringPresets = groupPresets.filter((preset) => preset.isOffspring);
   const companion = getCompanion(context.plan);
   if (companion && !context.answers.excludedBeneficiaryIds?.includes(companion.id)) {
-    return [...listCompanionPresets(companion, offspringPresets), ...offspringPresets];
+    return [...listCompanionPresets(context, companion, offspringPresets), ...offspringPresets];
   }
-  return offspringPresets.length > 0 ? offspringPresets : groups.map(createGroupPreset);
+  return offspringPresets.length > 0 ? offspringPresets : groupPresets;
 }
 
 /** Returns the usual choice of a spouse or parent. A blended or separated family has none. */
@@ -106,9 +110,9 @@ export function canBackupsInherit(contingentShares, residuaryShares) {
 }
 
 export function listContingentPresets(context) {
-  return listGroups(context)
-    .map(createGroupPreset)
-    .filter((preset) => canBackupsInherit(preset.shares, context.answers.residuaryShares));
+  return listGroupPresets(context).filter((preset) =>
+    canBackupsInherit(preset.shares, context.answers.residuaryShares),
+  );
 }
 
 export function findContingentPreset(context) {

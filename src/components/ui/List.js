@@ -11,10 +11,27 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useIsTextLarge } from './useIsTextLarge';
 
-/** An icon tile or `leading` element, a title with optional lines below, and `trailing`. */
-export function RowContent({ icon, tone, leading, title, subtitle, trailing, children }) {
+/**
+ * An icon tile or `leading` element, a title with optional lines below, and `trailing`. An
+ * `actionLabel` replaces `trailing`, and moves below large text.
+ */
+export function RowContent({
+  icon,
+  tone,
+  leading,
+  title,
+  subtitle,
+  actionLabel,
+  trailing,
+  children,
+}) {
   const isTextLarge = useIsTextLarge();
   const decoration = icon ? <IconTile icon={icon} tone={tone} /> : leading;
+  const action = actionLabel ? (
+    <Text variant="label" color="accent">
+      {actionLabel}
+    </Text>
+  ) : null;
   return (
     <View style={layout.row}>
       {!isTextLarge && decoration}
@@ -22,8 +39,9 @@ export function RowContent({ icon, tone, leading, title, subtitle, trailing, chi
         <Text variant="title">{title}</Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
         {children}
+        {isTextLarge && action}
       </View>
-      {trailing}
+      {action ? !isTextLarge && action : trailing}
     </View>
   );
 }

@@ -28,7 +28,12 @@ export function LockedReview({ context }) {
       footer={<Button icon="lock-open" label={t('locked.action')} onPress={openPaywall} />}
     >
       <ScreenIntro title={t('review.title')} />
-      <Notice icon="lock-closed" title={t('locked.title')} message={t('locked.message')} />
+      <Notice
+        tone="accent"
+        icon="lock-closed"
+        title={t('locked.title')}
+        message={t('locked.message')}
+      />
       <FormGuideNotice context={context} />
       <OutcomeList context={context} />
     </Screen>

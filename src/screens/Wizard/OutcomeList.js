@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListCard } from '../../components/ui';
+import { ListCard, ListItem } from '../../components/ui';
 import { listOutcomes } from '../../documents/questions';
-import { ActionRow } from './ActionRow';
 import { useWizardText } from './useWizardText';
 
 /** What the document says, one outcome per row. Without `onChangeStep(stepId)` it is read-only. */
@@ -13,7 +12,7 @@ export function OutcomeList({ context, onChangeStep }) {
   return (
     <ListCard>
       {listOutcomes(context).map(({ key, stepId, icon, title, detail, isEmpty }) => (
-        <ActionRow
+        <ListItem
           key={key}
           icon={isEmpty ? `${icon}-outline` : icon}
           tone={isEmpty ? 'neutral' : 'accent'}

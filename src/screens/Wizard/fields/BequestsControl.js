@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ChoiceCard, ListCard, Text } from '../../../components/ui';
+import { Button, ChoiceCard, ListCard, ListItem, Text } from '../../../components/ui';
 import { ASSET_TYPE_ICONS } from '../../../constants/icons';
 import { listAssetOptions } from '../../../documents/questions';
-import { ActionRow } from '../ActionRow';
 import { useWizardText } from '../useWizardText';
 import { toggleValue } from './OptionControls';
 
@@ -54,7 +53,7 @@ export function BequestsControl({ context, field, value, onChange }) {
       ))}
       {otherOptions.map((option) => (
         <ListCard key={option.value}>
-          <ActionRow
+          <ListItem
             tone="neutral"
             actionLabel={t('gifts.editAsset')}
             onPress={() => openAssetEditor(option.value)}

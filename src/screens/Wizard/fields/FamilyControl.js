@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PersonAvatar } from '../../../components/PersonAvatar';
 import { PersonSheet } from '../../../components/people';
-import { Button, IconButton, ListCard, Text } from '../../../components/ui';
+import { Button, IconButton, ListCard, ListItem, Text } from '../../../components/ui';
 import { SPACING } from '../../../constants/theme';
 import { getMissingRelationship, listFamilyMembers } from '../../../documents/questions';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -12,7 +12,6 @@ import { isChildOrStepchild } from '../../../lib/beneficiaryForm';
 import { calculateAge } from '../../../lib/dates';
 import { layout } from '../../../styles/layout';
 import { useBeneficiaryDeletion } from '../../Beneficiaries/useBeneficiaryDeletion';
-import { ActionRow } from '../ActionRow';
 
 const CHILD_RELATIONSHIPS = ['child', 'stepchild'];
 const DECEASED_CHILD = { fullName: '', relationship: 'child', isDeceased: true };
@@ -30,11 +29,11 @@ function FamilyMember({ person, currentDate, onEdit, onDelete }) {
 
   const detail = getDetail();
   return (
-    <ActionRow
+    <ListItem
       leading={<PersonAvatar beneficiary={person} />}
       title={name}
       subtitle={detail ? t('wizard:personDetail', { relationship, detail }) : relationship}
-      action={
+      trailing={
         <View style={styles.actions}>
           <IconButton
             icon="create-outline"
@@ -101,7 +100,7 @@ export function FamilyControl({ context: { plan, currentDate } }) {
         </Text>
       )}
       <ListCard>
-        <ActionRow
+        <ListItem
           icon="leaf"
           title={t('family.deceasedChild.title')}
           subtitle={t('family.deceasedChild.message')}

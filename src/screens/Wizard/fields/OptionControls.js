@@ -55,7 +55,7 @@ function RestrictionNotice({ context, field }) {
   const formatText = useWizardText(context);
   const restriction = field.getRestriction?.(context);
   if (!restriction) return null;
-  return <Notice icon="information-circle" message={formatText(restriction)} />;
+  return <Notice tone="accent" icon="information-circle" message={formatText(restriction)} />;
 }
 
 export function ChoiceControl(props) {

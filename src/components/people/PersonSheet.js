@@ -18,6 +18,7 @@ export function PersonSheet({
   title,
   onSaved,
   onClose,
+  children,
 }) {
   const { t } = useTranslation('people');
   const form = usePersonForm({ person: person ?? { relationship }, onSaved, onClose });
@@ -37,6 +38,7 @@ export function PersonSheet({
         relationships={relationships}
         canMarkDeceased={canMarkDeceased}
       />
+      {children}
     </Sheet>
   );
 }

@@ -44,9 +44,11 @@ export function autosaveStep(wizard, changedValues) {
 
 /** Returns the state after Next. Throws if Next refuses the step. */
 export function submitStep(wizard, changedValues) {
-  const errorKey = getErrorKey(wizard, changedValues);
-  if (errorKey) throw new Error(`Step "${wizard.position.stepId}" is invalid: ${errorKey}`);
+  const { stepId } = wizard.position;
   const changes = getChanges(wizard, changedValues);
+  if (changes.drafts?.[stepId]) {
+    throw new Error(`Step "${stepId}" is invalid: ${getErrorKey(wizard, changedValues)}`);
+  }
   const { answers, position } = completeStep(wizard.context, wizard.position, changes);
   return { context: applyAnswerChanges(wizard.context, answers), position };
 }

@@ -1,8 +1,11 @@
+import { createWizardContext, pruneDrafts } from '../documents/questions';
 import { normalizeBeneficiary } from '../lib/beneficiaryForm';
 import { removeWillGifts } from '../lib/personReferences';
 import { selectPersonReferences, selectWillAnswers } from './beneficiarySelectors';
+import { selectCurrentDate } from './deviceSlice';
 import { saveAnswers } from './documentThunks';
-import { saveRecord } from './recordThunks';
+import { selectPlan } from './recordSelectors';
+import { deleteRecord, saveRecord } from './recordThunks';
 
 function removeSharesAndGifts(beneficiaryId) {
   return async (dispatch, getState) => {
@@ -27,6 +30,18 @@ export function saveBeneficiary(fields) {
       await dispatch(removeSharesAndGifts(beneficiary.id));
     }
     return dispatch(saveRecord('beneficiary', beneficiary));
+  };
+}
+
+/** Deletes the person, and the unfinished wizard input that refers to them. */
+export function deleteBeneficiary(beneficiaryId) {
+  return async (dispatch, getState) => {
+    await dispatch(deleteRecord('beneficiary', beneficiaryId));
+    const plan = selectPlan(getState());
+    for (const { type } of plan.documents.filter(({ answers }) => answers.drafts)) {
+      const drafts = pruneDrafts(createWizardContext(type, plan, selectCurrentDate(getState())));
+      await dispatch(saveAnswers(type, { answers: { drafts } }));
+    }
   };
 }
 

@@ -2,13 +2,8 @@ import { createSelector } from '@reduxjs/toolkit';
 import isEqual from 'fast-deep-equal';
 
 import { PAID_DOCUMENT_TYPES } from '../constants/records';
-import {
-  getDocumentStatus,
-  isDocumentAvailable,
-  listDocumentChanges,
-  validatePlan,
-} from '../documents';
-import { getWizardProgress } from '../documents/questions';
+import { getDocumentStatus, isDocumentAvailable, listDocumentChanges } from '../documents';
+import { createWizardContext, getWizardProgress, listFindings } from '../documents/questions';
 import { selectEntitlementStatus } from './billingSlice';
 import { selectCurrentDate } from './deviceSlice';
 import { selectPlan, selectProfile, selectRecord, selectSignedCopies } from './recordSelectors';
@@ -32,7 +27,9 @@ export function selectGeneratedDocument(state, type) {
 /** Returns not_started, draft, ready or outdated, whether or not the type is locked. */
 export const selectDocumentStatus = createSelector(PIPELINE_INPUTS, getDocumentStatus);
 
-export const selectFindings = createSelector(PIPELINE_INPUTS, validatePlan);
+export const selectFindings = createSelector(PIPELINE_INPUTS, (type, plan, currentDate) =>
+  listFindings(createWizardContext(type, plan, currentDate)),
+);
 
 export const selectWizardProgress = createSelector(PIPELINE_INPUTS, getWizardProgress);
 

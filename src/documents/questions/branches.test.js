@@ -13,7 +13,14 @@ import {
   submitStep,
 } from '../../../test/wizardSteps';
 import { i18n } from '../../locales/i18n';
-import { createChangePosition, getStepText, listOutcomes, NO_PERSON, REVIEW_STEP_ID } from '.';
+import {
+  createChangePosition,
+  getStepText,
+  listFindings,
+  listOutcomes,
+  NO_PERSON,
+  REVIEW_STEP_ID,
+} from '.';
 
 const DEFECT_PATTERN = /undefined|\bnull\b|\bfalse\b|NaN|\[object|\{\{|\w [,.;]|\(\)|“”/;
 
@@ -64,46 +71,64 @@ function* followBranches(wizard) {
   }
 }
 
-function listDocumentDefects({ type, plan }) {
-  const text = Object.values(renderDocumentText(type, plan)).join('\n');
-  const brokenReferences = [...text.matchAll(/\b(?:Section (\d+\.\d+)|(Article \d\d?))\b/g)]
+/** Many branches end in the same text, which is then checked once. */
+function removeDuplicates(items) {
+  return [...new Map(items.map((item) => [JSON.stringify(item), item])).values()];
+}
+
+function listBrokenReferences(text) {
+  return [...text.matchAll(/\b(?:Section (\d+\.\d+)|(Article \d\d?))\b/g)]
     .filter(([, section, article]) => !text.includes(section ? `\n${section} ` : `\n${article}. `))
     .map(([reference]) => reference);
-  return [...text.split('\n').filter((line) => DEFECT_PATTERN.test(line)), ...brokenReferences];
 }
 
-// Next refuses whatever would block, so only a branch that ends before Review may be blocked.
-function listBranchDefects({ context, position }) {
-  const blockingCodes = context.findings.filter((item) => item.isBlocking).map(({ code }) => code);
-  if (blockingCodes.length === 0) return listDocumentDefects(context);
-  return position.stepId === REVIEW_STEP_ID ? blockingCodes : [];
-}
-
-function listTextDefects(wizard) {
-  const { context } = wizard;
-  const { textKey: stepKey, params: stepParams } = getStepText(getCurrentStep(wizard), context);
+function listDocumentDefects(contexts) {
+  const texts = contexts.map(({ type, plan }) =>
+    Object.values(renderDocumentText(type, plan)).join('\n'),
+  );
+  const lines = new Set(texts.flatMap((text) => text.split('\n')));
   return [
-    { textKey: `${stepKey}.title`, params: stepParams },
-    ...listOutcomes(context).flatMap(({ title, detail }) => [title, detail]),
-  ]
-    .map(({ textKey, params }) =>
-      i18n.t(textKey, {
-        ...context.terms,
-        ...params,
-        items: 'Taxes',
-        context: context.type,
-        defaultValue: `${textKey} is undefined`,
-      }),
-    )
-    .filter((text) => DEFECT_PATTERN.test(text));
+    ...[...lines].filter((line) => DEFECT_PATTERN.test(line)),
+    ...texts.flatMap(listBrokenReferences),
+  ];
+}
+
+function listBlockingCodes(context) {
+  return listFindings(context)
+    .filter((finding) => finding.isBlocking)
+    .map(({ code }) => code);
+}
+
+function listTexts(wizard) {
+  const { textKey, params } = getStepText(getCurrentStep(wizard), wizard.context);
+  return [
+    { textKey: `${textKey}.title`, params },
+    ...listOutcomes(wizard.context).flatMap(({ title, detail }) => [title, detail]),
+  ];
+}
+
+function formatText({ type, terms }, { textKey, params }) {
+  const defaultValue = `${textKey} is undefined`;
+  return i18n.t(textKey, { ...terms, ...params, items: 'Taxes', context: type, defaultValue });
 }
 
 function listDefects(wizard) {
   const endStates = [...followBranches(wizard)];
-  if (!endStates.some(({ position }) => position.stepId === REVIEW_STEP_ID)) {
-    return ['No branch reaches Review'];
-  }
-  const defects = endStates.flatMap((end) => [...listBranchDefects(end), ...listTextDefects(end)]);
+  const reviewContexts = endStates
+    .filter(({ position }) => position.stepId === REVIEW_STEP_ID)
+    .map(({ context }) => context);
+  if (reviewContexts.length === 0) return ['No branch reaches Review'];
+  const unblockedContexts = endStates
+    .map(({ context }) => context)
+    .filter((context) => listBlockingCodes(context).length === 0);
+  const defects = [
+    // Next refuses whatever would block, so a branch that reaches Review must not be blocked.
+    ...reviewContexts.flatMap(listBlockingCodes),
+    ...listDocumentDefects(unblockedContexts),
+    ...removeDuplicates(endStates.flatMap(listTexts))
+      .map((text) => formatText(wizard.context, text))
+      .filter((text) => DEFECT_PATTERN.test(text)),
+  ];
   return [...new Set(defects)];
 }
 

@@ -1,6 +1,7 @@
+import { createFinding } from '../shared/findings';
 import { applyAnswerChanges, createWizardContext } from './context';
 import { ESTATE_PLAN_STEPS } from './estatePlanSteps';
-import { listAnswerNames } from './form';
+import { findDraft, listAnswerNames } from './form';
 import { FINANCIAL_STEPS, HEALTHCARE_STEPS } from './poaSteps';
 import { WILL_STEPS } from './willSteps';
 
@@ -83,6 +84,17 @@ function getNextPosition(context, { stepId, changeStepId }) {
   return { stepId: nextStep.id, changeStepId };
 }
 
+/** Returns the drafts that still apply, by step id, or undefined if none does. */
+export function pruneDrafts(context) {
+  // The fields of an unavailable document have no state rules from which to list options.
+  if (context.offer.kind === 'unavailable') return context.answers.drafts;
+  const entries = STEPS_BY_TYPE[context.type].flatMap((step) => {
+    const draft = findDraft(step, context);
+    return draft && canOpenStep(step, context) ? [[step.id, draft]] : [];
+  });
+  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
+}
+
 /**
  * Returns `{answers, position}`: the step's `answerChanges` with every answer that no longer
  * applies set to undefined, and the position that follows.
@@ -94,16 +106,26 @@ export function completeStep(context, position, answerChanges) {
     .flatMap(listAnswerNames)
     .map((name) => [name, undefined]);
   return {
-    answers: { ...answerChanges, ...Object.fromEntries(obsoleteEntries) },
+    answers: {
+      ...answerChanges,
+      ...Object.fromEntries(obsoleteEntries),
+      drafts: pruneDrafts(nextContext),
+    },
     position: getNextPosition(nextContext, position),
   };
 }
 
-/** Returns the steps that hold input which is saved but not yet valid. */
-export function listUnfinishedSteps(context) {
-  return STEPS_BY_TYPE[context.type].filter(
-    (step) => context.answers.drafts?.[step.id] && canOpenStep(step, context),
+/** Returns a blocking finding for each draft, then the findings of the plan checks. */
+export function listFindings(context) {
+  const { type, offer, findings } = context;
+  if (offer.kind === 'unavailable') return findings;
+  const draftFindings = Object.keys(pruneDrafts(context) ?? {}).map((stepId) =>
+    createFinding('answer_unfinished', {
+      fix: { stepId },
+      params: { stepTextKey: getStep(type, stepId).textKey },
+    }),
   );
+  return [...draftFindings, ...findings];
 }
 
 export function getStepProgress(context, stepId) {

@@ -1,7 +1,8 @@
+import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
 import { cleanText } from '../../lib/fieldSchemas';
-import { formatShortNames } from '../shared/people';
+import { formatNames, isLiving } from './context';
 
 // The other findings that point at a step only repeat its question.
 const STEP_FINDING_CODES = new Set([
@@ -19,7 +20,7 @@ const STEP_FINDING_CODES = new Set([
 /** Returns `{textKey, params}` for the texts of `step`. */
 export function getStepText(step, context) {
   const people = step.listSubjects?.(context);
-  const params = people && { names: formatShortNames(people), count: people.length };
+  const params = people && { names: formatNames(context, people), count: people.length };
   return { textKey: step.textKey, params };
 }
 
@@ -40,15 +41,31 @@ export function filterFieldValue(field, context, value) {
   return field.filterValue ? field.filterValue(value, context) : value;
 }
 
-/** Returns the form values with which `step` opens: its draft, its answers or its suggestions. */
-export function getFormValues(step, context) {
-  const draft = context.answers.drafts?.[step.id];
+function buildFormValues(step, context, draft) {
   return Object.fromEntries(
     step.fields.map((field) => [
       field.name,
       filterFieldValue(field, context, draft?.[field.name] ?? field.getValue(context)),
     ]),
   );
+}
+
+/**
+ * Returns the draft of `step` without the people who were deleted or have died, or undefined if
+ * the rest of it changes nothing.
+ */
+export function findDraft(step, context) {
+  const draft = context.answers.drafts?.[step.id];
+  const isChosenPersonMissing = ({ kind, name }) =>
+    kind === 'person' && draft[name] && !isLiving(context, draft[name]);
+  if (!draft || step.fields.some(isChosenPersonMissing)) return undefined;
+  const values = buildFormValues(step, context, draft);
+  return isEqual(values, buildFormValues(step, context)) ? undefined : values;
+}
+
+/** Returns the form values with which `step` opens: its draft, its answers or its suggestions. */
+export function getFormValues(step, context) {
+  return findDraft(step, context) ?? buildFormValues(step, context);
 }
 
 export function buildFormSchema(step, context, values) {
@@ -67,7 +84,7 @@ function cleanDraft(values) {
 
 /**
  * Returns the answers to merge for the form `values`. `context` holds the answers with which the
- * step opened. Invalid values are kept as typed in `drafts`, which no document reads, and those
+ * step opened. Invalid values are kept as typed in `drafts`, which blocks the document, and those
  * answers are restored: "1.25", saved on the way to typing "1.250", must not remain a gift.
  */
 export function getAnswerChanges(step, context, values) {

@@ -15,6 +15,7 @@ import {
   openWizard,
   submitStep,
 } from '../../../test/wizardSteps';
+import { listFindings, listOutcomes, pruneDrafts } from '.';
 
 const newFamily = { ...family, documents: [] };
 const separated = updateProfile(newFamily, { maritalStatus: 'separated' });
@@ -148,7 +149,36 @@ describe('invalid input', () => {
     expect(wizard.context.answers).toMatchObject(buildGift('2500.00'));
   });
 
-  it('is forgotten once corrected', () => {
+  it('blocks the document', () => {
+    expect(listFindings(wizard.context)[0]).toMatchObject({
+      code: 'answer_unfinished',
+      isBlocking: true,
+      fix: { stepId: 'gifts' },
+    });
+  });
+
+  it.each([
+    ['gifts', buildGift('1.250')],
+    ['pets', { caretakerId: 'food-bank', amount: '1.250' }],
+  ])('is dropped from %s when its only person is deleted', (stepId, values) => {
+    const { plan } = autosaveStep(openWizard('will', family, stepId), values).context;
+
+    expect(
+      pruneDrafts(openWizard('will', deletePerson(plan, 'food-bank')).context),
+    ).toBeUndefined();
+  });
+
+  it('keeps the other rows when one person is deleted', () => {
+    const anaGift = { beneficiaryId: 'ana', amount: '900' };
+    const cashGifts = [...buildGift('1.250').cashGifts, anaGift];
+    const { plan } = autosaveStep(wizard, { cashGifts }).context;
+
+    const drafts = pruneDrafts(openWizard('will', deletePerson(plan, 'food-bank')).context);
+
+    expect(drafts.gifts.cashGifts).toEqual([anaGift]);
+  });
+
+  it('is removed once corrected', () => {
     const { answers } = submitStep(wizard, buildGift('1,250')).context;
 
     expect(answers).toMatchObject({ ...buildGift('1250.00'), drafts: undefined });
@@ -165,3 +195,24 @@ it.each(['lifeSupport', 'artificialNutrition', 'organDonation'])(
     expect(getErrorKey(openWizard('poa_healthcare', newFamily, stepId))).toBe('choiceRequired');
   },
 );
+
+it('uses full names on Review for two people who share a first name', () => {
+  const plan = addPerson(family, buildBeneficiary({ id: 'uncle', fullName: 'David Ruiz' }));
+
+  const outcomes = listOutcomes(openWizard('will', plan).context);
+
+  expect(outcomes.find(({ stepId }) => stepId === 'executor').detail.params).toEqual({
+    name: 'David Moreno',
+    alternate: 'Ana',
+  });
+});
+
+it('keeps a draft of a power of attorney after a move to region OTHER', () => {
+  const { plan } = autosaveStep(openWizard('poa_financial', family, 'powers'), {
+    powers: [],
+  }).context;
+
+  const { context } = openWizard('poa_financial', updateProfile(plan, { region: 'OTHER' }));
+
+  expect(pruneDrafts(context)).toEqual({ powers: { powers: [] } });
+});

@@ -7,7 +7,8 @@ export {
   getStep,
   getStepProgress,
   getWizardProgress,
-  listUnfinishedSteps,
+  listFindings,
+  pruneDrafts,
   REVIEW_STEP_ID,
 } from './flow';
 export {

@@ -1,5 +1,6 @@
 const BLOCKING_CODES = new Set([
   'answer_missing',
+  'answer_unfinished',
   'child_not_addressed',
   'excluded_person_inherits',
   'fiduciary_ineligible',

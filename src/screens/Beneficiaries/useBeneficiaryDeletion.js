@@ -4,8 +4,7 @@ import { useStore } from 'react-redux';
 import { showToast, useDialog } from '../../components/ui';
 import { getShortName } from '../../lib/names';
 import { selectPersonReferences } from '../../redux/beneficiarySelectors';
-import { excludeFromWill } from '../../redux/beneficiaryThunks';
-import { deleteRecord } from '../../redux/recordThunks';
+import { deleteBeneficiary, excludeFromWill } from '../../redux/beneficiaryThunks';
 
 function buildDialog(beneficiary, { assetShares, gifts, roles, isExcluded }, t) {
   const name = getShortName(beneficiary);
@@ -49,7 +48,7 @@ export function useBeneficiaryDeletion() {
       await store.dispatch(excludeFromWill(beneficiary.id));
       showToast(t('deletion.excludedToast', { name: getShortName(beneficiary) }));
     } else if (choice === 'delete') {
-      await store.dispatch(deleteRecord('beneficiary', beneficiary.id));
+      await store.dispatch(deleteBeneficiary(beneficiary.id));
       showToast(t('records:deleted'));
     }
     return choice === 'delete';

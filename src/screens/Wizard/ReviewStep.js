@@ -5,45 +5,27 @@ import { useDispatch } from 'react-redux';
 
 import { FindingNotice } from '../../components/FindingNotice';
 import { ScreenIntro } from '../../components/ScreenIntro';
-import { FieldError, Notice, Text } from '../../components/ui';
-import {
-  createChangePosition,
-  getPreviousPosition,
-  listUnfinishedSteps,
-} from '../../documents/questions';
+import { SelfHelpFootnote } from '../../components/SelfHelpFootnote';
+import { Button, FieldError } from '../../components/ui';
+import { createChangePosition, getPreviousPosition, listFindings } from '../../documents/questions';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { getErrorMessage } from '../../locales/i18n';
-import { generateDocument } from '../../redux/documentThunks';
-import { layout } from '../../styles/layout';
+import { generateDocument, saveAnswers } from '../../redux/documentThunks';
 import { FormGuideNotice } from './FormGuideNotice';
 import { OutcomeList } from './OutcomeList';
 import { WizardFrame } from './WizardFrame';
-import { useWizardText } from './useWizardText';
-
-function UnfinishedNotice({ context, step, onPress }) {
-  const { t } = useTranslation('wizard');
-  const formatText = useWizardText(context);
-  const topic = formatText(step, 'topic');
-  return (
-    <Notice
-      icon="create"
-      title={t('review.unfinishedTitle', { topic })}
-      message={t('review.unfinishedMessage')}
-      actionLabel={t('review.finish')}
-      onPress={onPress}
-    />
-  );
-}
 
 export function ReviewStep({ context, position, onMove }) {
-  const { type, offer, findings } = context;
+  const { type, offer } = context;
   const { t } = useTranslation('wizard');
   const { haptics } = useServices();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const [generationError, setGenerationError] = useState(null);
+  const findings = listFindings(context);
+  const draftCount = findings.filter(({ code }) => code === 'answer_unfinished').length;
   const blockingCount = findings.filter((finding) => finding.isBlocking).length;
   useAnnouncement(t('review.title'));
 
@@ -54,6 +36,10 @@ export function ReviewStep({ context, position, onMove }) {
     // popTo replaces the wizard when no Preview is below it.
     if (navigation.isFocused()) navigation.popTo('Preview', { type });
   }, setGenerationError);
+
+  const [discardDrafts] = useAsyncAction(() =>
+    dispatch(saveAnswers(type, { answers: { drafts: undefined } })),
+  );
 
   const [leaveReview] = useAsyncAction(async (nextPosition) => {
     if (!isGenerating) await onMove(nextPosition);
@@ -88,19 +74,18 @@ export function ReviewStep({ context, position, onMove }) {
       {findings.map((finding, index) => (
         <FindingNotice key={index} finding={finding} type={type} onFixStep={changeStep} />
       ))}
-      {listUnfinishedSteps(context).map((step) => (
-        <UnfinishedNotice
-          key={step.id}
-          context={context}
-          step={step}
-          onPress={() => changeStep(step.id)}
+      {draftCount > 0 && (
+        <Button
+          variant="outlined"
+          isCompact
+          icon="arrow-undo"
+          label={t('review.discardDrafts', { count: draftCount })}
+          onPress={discardDrafts}
         />
-      ))}
+      )}
       <FormGuideNotice context={context} />
       <OutcomeList context={context} onChangeStep={changeStep} />
-      <Text variant="secondary" style={layout.centerText}>
-        {t('review.disclaimer')}
-      </Text>
+      <SelfHelpFootnote />
     </WizardFrame>
   );
 }

@@ -17,7 +17,7 @@ export function UnavailableDocument({ type }) {
         title={t('findings:region_unsupported.title')}
         message={t('findings:region_unsupported.message')}
       >
-        <Button variant="tinted" label={t('unavailable.action')} onPress={openProfile} />
+        <Button label={t('documents:changeState')} onPress={openProfile} />
       </StateCard>
     </Screen>
   );

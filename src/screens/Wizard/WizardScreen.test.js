@@ -1,16 +1,17 @@
-import { CommonActions, StackActions } from '@react-navigation/native';
+import { CommonActions } from '@react-navigation/native';
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import family from '../../../dev/plans/family-colorado.json';
 import { markGenerated } from '../../../test/generatedPlans';
-import { updateDocument } from '../../../test/planEdits';
+import { updateAsset, updateDocument, updatePerson } from '../../../test/planEdits';
 import {
   fillField,
   flushUpdates,
   launchApp,
   navigateTo,
   openTab,
+  performAccessibilityAction,
   pressButton,
 } from '../../../test/renderApp';
 import { chooseAnswer, expectHeading, pressNext, renderWizard } from '../../../test/renderWizard';
@@ -28,8 +29,8 @@ async function restartWizard(context) {
   await navigateTo('Wizard', { type: 'will' });
 }
 
-async function dispatchNavigation(action) {
-  act(() => navigationRef.dispatch(action));
+async function pressSystemBack() {
+  act(() => navigationRef.dispatch(CommonActions.goBack()));
   await flushUpdates();
 }
 
@@ -91,18 +92,6 @@ describe('saving', () => {
     expect(screen.getByLabelText('Amount for Valley Food Bank')).toHaveDisplayValue('1.250');
   });
 
-  it('keeps a half-typed amount out of the will and says so on Review', async () => {
-    await renderWizard('will', family, 'gifts');
-
-    await fillField('Amount for Valley Food Bank', '1.25');
-    await waitForAutosave();
-    await fillField('Amount for Valley Food Bank', '1.250');
-    await pressButton('Back');
-
-    expect(screen.getByText('Valley Food Bank gets $2,500')).toBeOnTheScreen();
-    expect(screen.getByText('Gifts: you didn’t finish a change')).toBeOnTheScreen();
-  });
-
   it('shows Saved only once the input is stored', async () => {
     await renderWizard('will', family, 'wishes');
 
@@ -145,15 +134,12 @@ describe('saving', () => {
   });
 });
 
-describe.each([
-  ['Android back', CommonActions.goBack()],
-  ['the iOS swipe', StackActions.pop()],
-])('%s', (_, action) => {
+describe('Android back', () => {
   it('goes to the previous step', async () => {
     await renderWizard('will', family);
     await pressNext();
 
-    await dispatchNavigation(action);
+    await pressSystemBack();
 
     expectHeading('Who’s in your family?');
   });
@@ -161,10 +147,72 @@ describe.each([
   it('leaves from the first step', async () => {
     await renderWizard('will', family);
 
-    await dispatchNavigation(action);
+    await pressSystemBack();
 
     expect(navigationRef.getCurrentRoute().name).toBe('Home');
   });
+});
+
+it.each([
+  ['enables', 'family', true],
+  ['disables', 'gifts', false],
+])('%s the iOS swipe on the %s step', async (_, currentStepId, expected) => {
+  await renderWizard('will', updateDocument(family, 'will', { currentStepId }));
+
+  expect(navigationRef.getCurrentOptions().gestureEnabled).toBe(expected);
+});
+
+describe('an unfinished change', () => {
+  async function leaveInvalidAmount(plan = family) {
+    const context = await renderWizard('will', plan, 'gifts');
+    await fillField('Amount for Valley Food Bank', '1.25');
+    await waitForAutosave();
+    await fillField('Amount for Valley Food Bank', '1.250');
+    await pressButton('Back');
+    return context;
+  }
+
+  it('blocks Regenerate, which opens Review', async () => {
+    await leaveInvalidAmount(updateAsset(markGenerated(family, 'will'), 'car', { name: 'Van' }));
+    await pressButton('Close');
+    await openTab('Documents');
+
+    await pressButton(/Regenerate/);
+
+    expect(screen.getByText('Gifts: a change isn’t finished')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Create my will' })).toBeDisabled();
+  });
+
+  it('can be discarded in favor of the earlier answer', async () => {
+    await leaveInvalidAmount();
+
+    await pressButton('Discard the unfinished change');
+
+    expect(screen.getByText('Valley Food Bank gets $2,500')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Create my will' })).toBeEnabled();
+  });
+
+  it('is deleted with the person whom it names', async () => {
+    const { getAnswers } = await leaveInvalidAmount();
+    await pressButton('Close');
+    await openTab('Beneficiaries');
+
+    await performAccessibilityAction(/^Valley/, 'delete');
+    await pressButton('Delete');
+
+    expect(getAnswers().drafts).toBeUndefined();
+  });
+});
+
+it('renames a namesake without contact details from the notice on Review', async () => {
+  const plan = updatePerson(family, 'leo', { fullName: 'Mia Moreno', dob: '2017-12-01' });
+  await renderWizard('will', plan, 'review');
+
+  await pressButton(/^Two people are named Mia Moreno/);
+  await fillField('Full name', 'Mia Rose Moreno');
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name: 'Create my will' })).toBeEnabled();
 });
 
 it('is replaced by Preview', async () => {

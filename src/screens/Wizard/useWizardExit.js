@@ -1,22 +1,27 @@
 import { CommonActions, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
 
 import { useDiscardDialog } from '../../hooks/useDiscardGuard';
 
-// Android's back button dispatches GO_BACK, and the iOS swipe dispatches POP.
-const SYSTEM_BACK_TYPES = ['GO_BACK', 'POP'];
-
+// The payload distinguishes this action from the GO_BACK of Android's back button.
 const CLOSE_ACTION = { ...CommonActions.goBack(), payload: { closesWizard: true } };
 
 /**
- * Turns the system's back action into `onBack`, if given. Any other exit first calls `saveInput`,
- * if given, and asks when that fails. Returns `closeWizard()`.
+ * Turns Android's back button into `onBack`, if given. Any other exit first calls `saveInput`, if
+ * given, and asks when that fails. Returns `closeWizard()`.
  */
 export function useWizardExit({ onBack, saveInput }) {
   const navigation = useNavigation();
   const confirmDiscard = useDiscardDialog();
+  const isExitIntercepted = Boolean(onBack || saveInput);
 
-  usePreventRemove(Boolean(onBack || saveInput), async ({ data: { action } }) => {
-    const isSystemBack = SYSTEM_BACK_TYPES.includes(action.type) && !action.payload?.closesWizard;
+  // An intercepted iOS swipe would uncover the screen below and then spring back.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: !isExitIntercepted });
+  }, [navigation, isExitIntercepted]);
+
+  usePreventRemove(isExitIntercepted, async ({ data: { action } }) => {
+    const isSystemBack = action.type === 'GO_BACK' && !action.payload?.closesWizard;
     if (isSystemBack && onBack) onBack();
     else if (!saveInput || (await saveInput()) || (await confirmDiscard())) {
       navigation.dispatch(action);

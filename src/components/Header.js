@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_PINNED_FONT_SCALE, SPACING } from '../constants/theme';
+import { SPACING } from '../constants/theme';
 import { layout } from '../styles/layout';
 import { IconButton, Text } from './ui';
 
@@ -11,16 +11,11 @@ function HeaderRow({ leading, titleVariant, title, subtitle, trailing }) {
     <View style={[layout.row, styles.header]}>
       {leading}
       <View style={layout.fill}>
-        <Text
-          role="heading"
-          variant={titleVariant}
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-        >
+        <Text role="heading" variant={titleVariant} numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" numberOfLines={2} maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+          <Text variant="secondary" numberOfLines={2}>
             {subtitle}
           </Text>
         ) : null}

@@ -1,9 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 
 import { layout } from '../styles/layout';
 import { useTheme } from '../styles/theming';
 import { Logo } from './Logo';
+import { useIsWindowShort } from './ui';
 
 const RINGS = [
   { radius: 99, fillOpacity: 0.03, strokeOpacity: 0.12 },
@@ -11,13 +12,11 @@ const RINGS = [
   { radius: 65, fillOpacity: 0.04, strokeOpacity: 0.18 },
   { radius: 48, fillOpacity: 0.1, strokeOpacity: 0.26 },
 ];
-const MAX_COMPACT_WINDOW_HEIGHT = 740;
 
 /** The logo inside a tree's growth rings, for the brand backdrop. It is compact on a short phone. */
 export function LogoRings() {
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
-  const size = height <= MAX_COMPACT_WINDOW_HEIGHT ? 112 : 208;
+  const size = useIsWindowShort() ? 112 : 208;
 
   return (
     <View aria-hidden>

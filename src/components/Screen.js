@@ -11,7 +11,7 @@ import { layout } from '../styles/layout';
 import { createThemedStyles } from '../styles/theming';
 import { Backdrop } from './Backdrop';
 import { SyncBanner } from './SyncBanner';
-import { RiseIn, ScrollArea } from './ui';
+import { PinnedTextProvider, RiseIn, ScrollArea } from './ui';
 
 /**
  * The frame of every screen: backdrop, safe areas, offline banner, a fixed `header`, and a `footer`
@@ -37,8 +37,10 @@ export function Screen({ header, footer, isScrollable = true, children }) {
     <View style={[layout.fill, insetStyle]}>
       <Backdrop />
       <View style={[layout.fill, layout.column]}>
-        <SyncBanner />
-        {header}
+        <PinnedTextProvider>
+          <SyncBanner />
+          {header}
+        </PinnedTextProvider>
         {isScrollable ? (
           <ScrollArea
             ref={scrollAreaRef}
@@ -56,7 +58,7 @@ export function Screen({ header, footer, isScrollable = true, children }) {
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - insets.bottom)}
             style={[styles.footer, footerInsetStyle]}
           >
-            {footer}
+            <PinnedTextProvider>{footer}</PinnedTextProvider>
           </KeyboardStickyView>
         ) : null}
       </View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { MAX_PINNED_FONT_SCALE, RADIUS, SPACING } from '../constants/theme';
+import { RADIUS, SPACING } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { selectSyncFailure } from '../redux/syncSlice';
 import { layout } from '../styles/layout';
@@ -24,7 +24,7 @@ export function SyncBanner() {
   return (
     <View style={[layout.center, styles.banner]}>
       <Icon name={FAILURE_ICONS[failure]} size={16} />
-      <Text variant="label" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE} style={layout.shrink}>
+      <Text variant="label" style={layout.shrink}>
         {message}
       </Text>
     </View>

@@ -69,7 +69,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     paddingTop: SPACING.sm,
     borderTopWidth: 1,
-    borderTopColor: colors.cardBorder,
+    borderTopColor: colors.divider,
     backgroundColor: colors.surface,
   },
   tabs: { flexDirection: 'row', paddingHorizontal: SPACING.xs },

@@ -66,7 +66,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   label: { flexShrink: 1, textAlign: 'center' },
   tinted: { backgroundColor: colors.accentTint, borderWidth: 1, borderColor: colors.accentBorder },
   dangerTinted: { backgroundColor: colors.dangerTint },
-  outlined: { backgroundColor: colors.surface, borderWidth: 1.5, borderColor: colors.divider },
+  outlined: {
+    backgroundColor: colors.surface,
+    borderWidth: 1.5,
+    borderColor: colors.controlBorder,
+  },
   dashed: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline },
   link: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: 0, borderRadius: 0 },
   hero: { backgroundColor: colors.onHero },

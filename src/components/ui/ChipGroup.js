@@ -87,7 +87,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: SPACING.sm,
     borderRadius: MIN_TARGET_SIZE / 2,
     borderWidth: 1.5,
-    borderColor: colors.divider,
+    borderColor: colors.controlBorder,
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },

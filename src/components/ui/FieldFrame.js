@@ -64,7 +64,7 @@ export const useFieldStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: 14,
     borderRadius: RADIUS.field,
     borderWidth: 1.5,
-    borderColor: colors.divider,
+    borderColor: colors.controlBorder,
     backgroundColor: colors.field,
   },
   focused: { borderColor: colors.accent },

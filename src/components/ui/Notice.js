@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_FONT_SCALE, RADIUS, SPACING } from '../../constants/theme';
+import { RADIUS, SPACING } from '../../constants/theme';
 import { layout } from '../../styles/layout';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -15,7 +15,7 @@ export function Notice({
   title,
   message,
   actionLabel,
-  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  maxFontSizeMultiplier,
   ...props
 }) {
   const tintStyles = useTintStyles();
@@ -34,7 +34,7 @@ export function Notice({
             </Text>
           ) : null}
           {message ? (
-            <Text variant="secondary" {...textProps}>
+            <Text variant="secondary" color={title ? 'secondaryText' : 'text'} {...textProps}>
               {message}
             </Text>
           ) : null}

@@ -11,7 +11,7 @@ import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
 import { RiseIn } from './RiseIn';
 import { ScrollArea } from './ScrollArea';
-import { Text } from './Text';
+import { PinnedTextProvider, Text } from './Text';
 
 /**
  * A bottom sheet, open while mounted. `header` and `footer` stay fixed while `children` scroll.
@@ -34,24 +34,30 @@ export function Sheet({ title, onClose, isTall, header, footer, children }) {
       >
         <RiseIn style={[layout.column, styles.sheet, isTall && layout.fill, insetStyle]}>
           <View style={styles.header}>
-            <View style={layout.row}>
-              <Text role="heading" variant="heading" style={layout.fill}>
-                {title}
-              </Text>
-              <IconButton
-                icon="close"
-                variant="plain"
-                label={t('close')}
-                onPress={onClose}
-                style={styles.closeButton}
-              />
-            </View>
-            {header}
+            <PinnedTextProvider>
+              <View style={layout.row}>
+                <Text role="heading" variant="heading" style={layout.fill}>
+                  {title}
+                </Text>
+                <IconButton
+                  icon="close"
+                  variant="plain"
+                  label={t('close')}
+                  onPress={onClose}
+                  style={styles.closeButton}
+                />
+              </View>
+              {header}
+            </PinnedTextProvider>
           </View>
           <ScrollArea enabled={false} contentStyle={styles.content}>
             {children}
           </ScrollArea>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && (
+            <View style={styles.footer}>
+              <PinnedTextProvider>{footer}</PinnedTextProvider>
+            </View>
+          )}
         </RiseIn>
       </KeyboardAvoidingView>
     </ModalLayer>

@@ -1,15 +1,24 @@
+import { createContext, useContext } from 'react';
 import { Text as NativeText } from 'react-native';
 
-import { MAX_FONT_SCALE, TYPOGRAPHY } from '../../constants/theme';
+import { MAX_FONT_SCALE, MAX_PINNED_FONT_SCALE, TYPOGRAPHY } from '../../constants/theme';
 import { createThemedStyles } from '../../styles/theming';
 
+const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
+/** Limits the text size inside a header or footer, which must leave room for the content. */
+export function PinnedTextProvider({ children }) {
+  return <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>{children}</MaxFontScaleContext>;
+}
+
 /** `variant` is a key of TYPOGRAPHY and `color` a key of the theme's colors. */
-export function Text({ variant = 'body', color, style, ...props }) {
+export function Text({ variant = 'body', color, maxFontSizeMultiplier, style, ...props }) {
   const colorStyles = useColorStyles();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const colorName = color ?? (variant === 'secondary' ? 'secondaryText' : 'text');
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier ?? maxFontScale}
       style={[TYPOGRAPHY[variant], colorStyles[colorName], style]}
       {...props}
     />

@@ -22,7 +22,7 @@ function GiftRow({ icon, description, amounts, isOutsideWill }) {
     <View accessible style={styles.gift}>
       <Icon name={`${icon}-outline`} color="secondaryText" />
       <View style={styles.giftText}>
-        <View style={layout.wrap}>
+        <View style={[layout.wrap, styles.giftSummary]}>
           <Text style={styles.description}>{description}</Text>
           <Text color="secondaryText">{formatList(amounts)}</Text>
         </View>
@@ -104,5 +104,6 @@ const styles = StyleSheet.create({
   gifts: { gap: SPACING.md, paddingVertical: SPACING.md },
   gift: { flexDirection: 'row', gap: SPACING.md },
   giftText: { flex: 1, gap: SPACING.xs },
+  giftSummary: { alignItems: 'flex-start', rowGap: 0 },
   description: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

@@ -24,6 +24,7 @@ function AllocationNotice({ asset: { id, name, transferMethod, allocations } }) 
   const assignedShare = sumShares(allocations);
   const params = {
     name,
+    context: assignedShare === 0 ? 'unassigned' : undefined,
     assigned: formatPercent(formatHundredths(assignedShare)),
     remainder: formatPercent(formatHundredths(FULL_SHARE - assignedShare)),
   };

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Card, IconTile, SelectionMark, Text } from '../../components/ui';
+import { Card, IconTile, SelectionMark, Text, useIsTextLarge } from '../../components/ui';
 import { SPACING } from '../../constants/theme';
 import { useProgressItems } from './useProgressItems';
 
@@ -30,12 +30,13 @@ function ProgressCard({ name, icon, isDone, isUnavailable, caption, onPress, sty
 export function ProgressCards() {
   const items = useProgressItems();
   const { width, fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const columnStyle = width / fontScale >= THREE_COLUMN_MIN_WIDTH ? styles.third : styles.half;
 
   return (
     <View style={styles.grid}>
       {items.map((item) => (
-        <ProgressCard key={item.name} {...item} style={columnStyle} />
+        <ProgressCard key={item.name} {...item} style={isTextLarge ? styles.full : columnStyle} />
       ))}
     </View>
   );
@@ -45,6 +46,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   card: { flexGrow: 1, padding: SPACING.md, paddingRight: SPACING.sm },
   third: { flexBasis: '30%' },
-  half: { minWidth: '48%' },
+  half: { flexBasis: '45%' },
+  full: { flexBasis: '100%' },
   marks: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: SPACING.sm },
 });

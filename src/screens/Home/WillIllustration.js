@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Circle, Path, Rect, Svg } from 'react-native-svg';
 
 import { Logo } from '../../components/Logo';
-import { GradientFill } from '../../components/ui';
+import { GradientFill, useIsWindowShort } from '../../components/ui';
 import { RADIUS } from '../../constants/theme';
 import { layout } from '../../styles/layout';
 import { createThemedStyles, useTheme } from '../../styles/theming';
@@ -12,10 +12,12 @@ const LINE = { strokeLinecap: 'round', strokeLinejoin: 'round', fill: 'none' };
 export function WillIllustration() {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isCompact = useIsWindowShort();
+  const size = isCompact ? 88 : 160;
 
   return (
     <View>
-      <Svg width={160} height={160} viewBox="0 0 160 160">
+      <Svg width={size} height={size} viewBox="0 0 160 160">
         <Circle cx={80} cy={80} r={78} fill={colors.accentTint} />
         <Path
           d="M24 25l62-9 16 116-62 9c-6 1-11-3-12-9L15 37c-1-6 3-11 9-12Z"
@@ -47,12 +49,14 @@ export function WillIllustration() {
           {...LINE}
         />
       </Svg>
-      <View style={[layout.center, styles.seal]}>
-        <GradientFill name="hero" />
-        <View>
-          <Logo size={28} />
+      {!isCompact && (
+        <View style={[layout.center, styles.seal]}>
+          <GradientFill name="hero" />
+          <View>
+            <Logo size={28} />
+          </View>
         </View>
-      </View>
+      )}
     </View>
   );
 }

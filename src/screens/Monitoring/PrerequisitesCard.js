@@ -34,6 +34,7 @@ export function PrerequisitesCard({ monitor, onEditVerifier }) {
         missingPrerequisites.includes(name) ? (
           <LinkRow
             key={name}
+            tone="warning"
             title={t(`prerequisites.${name}.action`)}
             subtitle={t(`prerequisites.${name}.reason`, params)}
             {...props}

@@ -33,7 +33,12 @@ function CancelNoticesButton({ count }) {
   const dispatch = useDispatch();
   const showDialog = useDialog();
 
-  const [confirmCancellation, isCancelling] = useAsyncAction(async () => {
+  const [submitCancellation, isCancelling] = useAsyncAction(async () => {
+    await dispatch(cancelUnsentNotices());
+    showToast(t('cancelNotices.succeeded'));
+  });
+
+  async function requestCancellation() {
     const isConfirmed = await showDialog({
       icon: 'mail-unread',
       tone: 'danger',
@@ -42,17 +47,15 @@ function CancelNoticesButton({ count }) {
       cancelLabel: t('cancelNotices.cancel'),
       actions: [{ label: t('cancelNotices.confirm'), variant: 'danger' }],
     });
-    if (!isConfirmed) return;
-    await dispatch(cancelUnsentNotices());
-    showToast(t('cancelNotices.succeeded'));
-  });
+    if (isConfirmed) await submitCancellation();
+  }
 
   return (
     <Button
       variant="danger"
       label={t('cancelNotices.action', { count })}
       isLoading={isCancelling}
-      onPress={confirmCancellation}
+      onPress={requestCancellation}
     />
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { HeroCard, Text } from '../../components/ui';
+import { HeroCard, Text, useIsTextLarge } from '../../components/ui';
 import { RADIUS } from '../../constants/theme';
 import { formatMediumDate } from '../../lib/dates';
 import { getInitials } from '../../lib/names';
@@ -14,16 +14,19 @@ import { createThemedStyles } from '../../styles/theming';
 export function AccountCard() {
   const { t } = useTranslation('settings');
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { legalName } = useSelector(selectProfile);
   const user = useSelector(selectUser);
 
   return (
     <HeroCard style={layout.row}>
-      <View aria-hidden style={[layout.center, styles.avatar]}>
-        <Text variant="heading" color="heroButtonText" maxFontSizeMultiplier={1}>
-          {getInitials(legalName)}
-        </Text>
-      </View>
+      {!isTextLarge && (
+        <View aria-hidden style={[layout.center, styles.avatar]}>
+          <Text variant="heading" color="heroButtonText" maxFontSizeMultiplier={1}>
+            {getInitials(legalName)}
+          </Text>
+        </View>
+      )}
       <View style={layout.fill}>
         <Text variant="heading" color="onHero">
           {legalName}

@@ -6,6 +6,8 @@ export const MIN_TARGET_SIZE = 44;
 export const CONTROL_HEIGHT = 54;
 export const MAX_CONTENT_WIDTH = 640;
 export const MAX_FONT_SCALE = 2;
+// As on iOS and Android, the largest titles grow less, so that a long word still fits a line.
+export const MAX_TITLE_FONT_SCALE = 1.6;
 // Headers, banners and footers do not scroll, so their text grows less than the content's.
 export const MAX_PINNED_FONT_SCALE = 1.3;
 

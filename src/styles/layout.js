@@ -11,6 +11,7 @@ export const layout = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   // One of two children of `wrap`: side by side, or stacked when their text needs the width.
   half: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
+  fullRow: { flexBasis: '100%' },
   stack: { gap: SPACING.md },
   formStack: { gap: SPACING.lg },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },

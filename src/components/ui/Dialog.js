@@ -8,7 +8,7 @@ import { createThemedStyles } from '../../styles/theming';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { ModalLayer } from './ModalLayer';
-import { Text } from './Text';
+import { PinnedTextProvider, Text } from './Text';
 
 const DialogContext = createContext(null);
 
@@ -47,6 +47,8 @@ function Dialog({ icon, tone, title, message, cancelLabel, actions, onResult }) 
             <Text color="secondaryText" style={layout.centerText}>
               {message}
             </Text>
+          </ScrollView>
+          <PinnedTextProvider>
             <View style={[isStacked ? layout.stack : layout.wrap, styles.actions]}>
               {!isStacked && cancelButton}
               {actions.map(({ label, variant, value = true }) => (
@@ -60,7 +62,7 @@ function Dialog({ icon, tone, title, message, cancelLabel, actions, onResult }) 
               ))}
               {isStacked && cancelButton}
             </View>
-          </ScrollView>
+          </PinnedTextProvider>
         </View>
       </View>
     </ModalLayer>
@@ -102,6 +104,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.cardBorder,
     backgroundColor: colors.surface,
   },
-  content: { alignItems: 'center', gap: SPACING.md, padding: SPACING.xl },
-  actions: { alignSelf: 'stretch', marginTop: SPACING.sm },
+  content: {
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.xl,
+    paddingBottom: SPACING.sm,
+  },
+  actions: { padding: SPACING.xl, paddingTop: SPACING.md },
 }));

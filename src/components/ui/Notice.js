@@ -27,7 +27,7 @@ export function Notice({
     <Container style={[layout.row, styles.notice, tintStyles[tone]]} {...props}>
       {!isTextLarge && <Icon name={icon} size={22} color={tone} />}
       <View style={[layout.fill, layout.wrap]}>
-        <View style={[styles.text, isTextLarge && styles.fullWidth]}>
+        <View style={[styles.text, isTextLarge && layout.fullRow]}>
           {title ? (
             <Text variant="title" {...textProps}>
               {title}
@@ -53,5 +53,4 @@ const styles = StyleSheet.create({
   notice: { paddingHorizontal: 14, paddingVertical: SPACING.md, borderRadius: RADIUS.button },
   // The action wraps below the text once the text would be narrower than this basis.
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
-  fullWidth: { flexBasis: '100%' },
 });

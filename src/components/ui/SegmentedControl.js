@@ -6,13 +6,15 @@ import { createThemedStyles } from '../../styles/theming';
 import { FieldFrame } from './FieldFrame';
 import { Selectable } from './Selectable';
 import { Text } from './Text';
+import { useIsTextLarge } from './useIsTextLarge';
 
 /** Chooses one of two or three `options`, `[{value, label}]`. */
 export function SegmentedControl({ ref, label, hint, options, value, onChange }) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
     <FieldFrame ref={ref} label={label} hint={hint}>
-      <View role="radiogroup" aria-label={label} style={styles.track}>
+      <View role="radiogroup" aria-label={label} style={[styles.track, !isTextLarge && styles.row]}>
         {options.map((option) => {
           const isSelected = option.value === value;
           return (
@@ -35,14 +37,13 @@ export function SegmentedControl({ ref, label, hint, options, value, onChange })
 
 const useStyles = createThemedStyles(({ colors }) => ({
   track: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     padding: SPACING.xs,
     borderRadius: RADIUS.sheet,
     borderWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   segment: {
     flexGrow: 1,
     paddingHorizontal: SPACING.sm,

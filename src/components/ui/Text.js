@@ -1,8 +1,15 @@
 import { createContext, useContext } from 'react';
 import { Text as NativeText } from 'react-native';
 
-import { MAX_FONT_SCALE, MAX_PINNED_FONT_SCALE, TYPOGRAPHY } from '../../constants/theme';
+import {
+  MAX_FONT_SCALE,
+  MAX_PINNED_FONT_SCALE,
+  MAX_TITLE_FONT_SCALE,
+  TYPOGRAPHY,
+} from '../../constants/theme';
 import { createThemedStyles } from '../../styles/theming';
+
+const TITLE_VARIANTS = ['display', 'headline'];
 
 const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
@@ -14,7 +21,8 @@ export function PinnedTextProvider({ children }) {
 /** `variant` is a key of TYPOGRAPHY and `color` a key of the theme's colors. */
 export function Text({ variant = 'body', color, maxFontSizeMultiplier, style, ...props }) {
   const colorStyles = useColorStyles();
-  const maxFontScale = useContext(MaxFontScaleContext);
+  const variantMaxScale = TITLE_VARIANTS.includes(variant) ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE;
+  const maxFontScale = Math.min(useContext(MaxFontScaleContext), variantMaxScale);
   const colorName = color ?? (variant === 'secondary' ? 'secondaryText' : 'text');
   return (
     <NativeText

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { PersonAvatar } from '../../components/PersonAvatar';
-import { Badge, Button, Icon, ListCard, ListItem, Text } from '../../components/ui';
+import { Badge, Button, Icon, ListCard, ListItem, Text, useIsTextLarge } from '../../components/ui';
 import { ASSET_TYPE_ICONS } from '../../constants/icons';
 import { SPACING } from '../../constants/theme';
 import { formatPercent } from '../../lib/allocations';
@@ -18,12 +18,13 @@ const COLLAPSED_ASSET_COUNT = 6;
 
 function GiftRow({ icon, description, amounts, isOutsideWill }) {
   const { t } = useTranslation('distribution');
+  const isTextLarge = useIsTextLarge();
   return (
     <View accessible style={styles.gift}>
-      <Icon name={`${icon}-outline`} color="secondaryText" />
+      {!isTextLarge && <Icon name={`${icon}-outline`} color="secondaryText" />}
       <View style={styles.giftText}>
         <View style={[layout.wrap, styles.giftSummary]}>
-          <Text style={styles.description}>{description}</Text>
+          <Text style={[styles.description, isTextLarge && layout.fullRow]}>{description}</Text>
           <Text color="secondaryText">{formatList(amounts)}</Text>
         </View>
         {isOutsideWill && (

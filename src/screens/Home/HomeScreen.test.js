@@ -52,6 +52,12 @@ describe('Home', () => {
     });
   });
 
+  it('says in words that an asset has no shares', async () => {
+    await renderApp({ plan: buildPlan({ assets: [buildAsset()] }) });
+
+    expect(screen.getByText('House isn’t assigned yet')).toBeOnTheScreen();
+  });
+
   it('opens the wizard step that fixes a blocking finding', async () => {
     await renderApp({
       plan: updateDocument(omittedChildPlan, 'will', { currentStepId: 'review' }),

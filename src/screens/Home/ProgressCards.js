@@ -1,8 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Card, IconTile, SelectionMark, Text, useIsTextLarge } from '../../components/ui';
+import {
+  Card,
+  IconTile,
+  RowContent,
+  SelectionMark,
+  Text,
+  useIsTextLarge,
+} from '../../components/ui';
 import { SPACING } from '../../constants/theme';
+import { layout } from '../../styles/layout';
 import { useProgressItems } from './useProgressItems';
 
 // The narrowest window, in points at normal text size, where "Beneficiaries" fits a third.
@@ -10,16 +18,25 @@ const THREE_COLUMN_MIN_WIDTH = 385;
 
 function ProgressCard({ name, icon, isDone, isUnavailable, caption, onPress, style }) {
   const { t } = useTranslation('home');
+  const isTextLarge = useIsTextLarge();
   const title = t(`progress.${name}.title`);
   const label = isDone
     ? t('progress.done', { title, caption })
     : t('progress.notDone', { title, caption });
+  const mark = !isUnavailable && <SelectionMark isSelected={isDone} color="success" />;
 
+  if (isTextLarge) {
+    return (
+      <Card aria-label={label} onPress={onPress} style={layout.fullRow}>
+        <RowContent title={title} subtitle={caption} trailing={mark} />
+      </Card>
+    );
+  }
   return (
     <Card aria-label={label} onPress={onPress} style={[styles.card, style]}>
       <View style={styles.marks}>
         <IconTile icon={icon} tone={isUnavailable ? 'neutral' : 'accent'} />
-        {!isUnavailable && <SelectionMark isSelected={isDone} color="success" />}
+        {mark}
       </View>
       <Text variant="label">{title}</Text>
       <Text variant="secondary">{caption}</Text>
@@ -30,13 +47,12 @@ function ProgressCard({ name, icon, isDone, isUnavailable, caption, onPress, sty
 export function ProgressCards() {
   const items = useProgressItems();
   const { width, fontScale } = useWindowDimensions();
-  const isTextLarge = useIsTextLarge();
   const columnStyle = width / fontScale >= THREE_COLUMN_MIN_WIDTH ? styles.third : styles.half;
 
   return (
     <View style={styles.grid}>
       {items.map((item) => (
-        <ProgressCard key={item.name} {...item} style={isTextLarge ? styles.full : columnStyle} />
+        <ProgressCard key={item.name} {...item} style={columnStyle} />
       ))}
     </View>
   );
@@ -47,6 +63,5 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: SPACING.md, paddingRight: SPACING.sm },
   third: { flexBasis: '30%' },
   half: { flexBasis: '45%' },
-  full: { flexBasis: '100%' },
   marks: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: SPACING.sm },
 });

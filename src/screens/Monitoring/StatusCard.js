@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CheckInButton } from '../../components/monitoring/CheckInButton';
-import { HeroCard, ProgressRing, Text } from '../../components/ui';
+import { HeroCard, ProgressRing, Text, useIsTextLarge } from '../../components/ui';
 import { formatMonthDay } from '../../lib/dates';
 import { countDaysUntilDue, formatVerifierNames, getDisplayState } from '../../lib/monitor';
 import { layout } from '../../styles/layout';
@@ -10,6 +10,7 @@ import { StateBadge, StateSummary } from './StateSummary';
 
 function NextCheckIn({ monitor, currentDate }) {
   const { t } = useTranslation('monitoring');
+  const isTextLarge = useIsTextLarge();
   const count = countDaysUntilDue(monitor, currentDate);
 
   return (
@@ -25,12 +26,14 @@ function NextCheckIn({ monitor, currentDate }) {
           </Text>
         </View>
       </View>
-      <ProgressRing
-        fraction={Math.min(count / monitor.intervalDays, 1)}
-        value={count}
-        caption={t('state.active.ringCaption', { count })}
-        label={t('state.active.ringLabel', { count })}
-      />
+      {!isTextLarge && (
+        <ProgressRing
+          fraction={Math.min(count / monitor.intervalDays, 1)}
+          value={count}
+          caption={t('state.active.ringCaption', { count })}
+          label={t('state.active.ringLabel', { count })}
+        />
+      )}
     </View>
   );
 }

@@ -11,6 +11,8 @@ from aiosmtpd.smtp import SMTP, Envelope, Session
 from dev.inbox import Inbox, InboxMessage
 from dev.settings import SMS_GATEWAY_DOMAIN
 
+START_TIMEOUT_SECONDS = 60
+
 
 class SmtpSink:
     """An aiosmtpd handler that delivers every message to `inbox`, and acts as SMS gateway."""
@@ -49,7 +51,12 @@ def find_free_port() -> int:
 def run_smtp_server(handler: SmtpSink, **options: Any) -> Iterator[int]:
     """Serve `handler` on a free loopback port, and yield that port."""
     controller = Controller(
-        handler, "127.0.0.1", find_free_port(), server_hostname="localhost", **options
+        handler,
+        "127.0.0.1",
+        find_free_port(),
+        server_hostname="localhost",
+        ready_timeout=START_TIMEOUT_SECONDS,
+        **options,
     )
     controller.start()
     try:

@@ -74,6 +74,6 @@ def _register_blueprints(app: Flask) -> None:
 def _add_response_headers(response: Response) -> Response:
     response.headers["X-Server-Time"] = format_timestamp(get_current_time())
     response.headers["X-Content-Type-Options"] = "nosniff"
-    # iOS writes cacheable responses to disk, where they would outlive a sign-out.
+    # iOS writes cacheable responses to disk, where they would remain after a sign-out.
     response.headers["Cache-Control"] = "no-store"
     return response

@@ -12,6 +12,14 @@ from heirwell.settings import Settings
 
 AUTOCOMMIT_BIND = "autocommit"
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+# By default, a query to a host that has stopped responding blocks its job for over two hours.
+CONNECTION_TIMEOUTS = {
+    "connect_timeout": 10,
+    "keepalives_idle": 15,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 30_000,
+}
 
 
 class Base(DeclarativeBase):
@@ -51,6 +59,7 @@ def parse_database_url(database_url: str) -> URL:
 def init_database(app: Flask, settings: Settings) -> None:
     engine_options = {
         "url": parse_database_url(settings.database_url),
+        "connect_args": CONNECTION_TIMEOUTS,
         "hide_parameters": True,
         "pool_pre_ping": True,
         "pool_timeout": 10,

@@ -64,8 +64,9 @@ def _handle_unexpected_exception(error: Exception) -> Response:
 
 def report_unexpected_exception(error: Exception) -> ErrorCode:
     """Log `error`, and return the code of its response."""
-    logger.error("Request failed", exc_info=error)
-    return ErrorCode.SERVICE_UNAVAILABLE if _is_outage(error) else ErrorCode.INTERNAL_ERROR
+    code = ErrorCode.SERVICE_UNAVAILABLE if _is_outage(error) else ErrorCode.INTERNAL_ERROR
+    logger.error("%s: %s", code.api_name, code.default_message, exc_info=error)
+    return code
 
 
 def _is_outage(error: Exception) -> bool:

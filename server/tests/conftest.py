@@ -167,3 +167,19 @@ def create_server_context(tmp_path, monkeypatch):
         return context
 
     return create_context
+
+
+@pytest.fixture
+def list_notify_payloads(database):
+    """Return a function that runs `action` and lists the payloads sent on `channel` meanwhile."""
+
+    def listen_during_action(channel, action):
+        database.exec_driver_sql(f"LISTEN {channel}")
+        database.connection.notifies.clear()
+        action()
+        # psycopg2 receives notifications only while it reads a result.
+        database.exec_driver_sql("SELECT 1")
+        return [notification.payload for notification in database.connection.notifies]
+
+    yield listen_during_action
+    database.exec_driver_sql("UNLISTEN *")

@@ -3,6 +3,7 @@ from marshmallow import fields
 from heirwell.account import service
 from heirwell.api import ApiBlueprint
 from heirwell.auth.models import User
+from heirwell.auth.routes import require_mailed_code
 from heirwell.auth.schemas import CodeVerificationSchema, UserSchema
 from heirwell.auth.sessions import get_current_user_id, require_session
 from heirwell.auth.users import load_locked_user
@@ -28,9 +29,10 @@ def get_account() -> dict[str, User]:
 @require_session
 @blueprint.arguments(CodeVerificationSchema, as_kwargs=True)
 @blueprint.response(200, AccountSchema)
-def change_email(email: str, code: str) -> dict[str, User]:
+@require_mailed_code
+def change_email(email: str) -> dict[str, User]:
     """Set the account's address, proven by a code from POST /auth/email/request."""
-    user = service.change_email(get_current_user_id(), email, code)
+    user = service.change_email(get_current_user_id(), email)
     db.session.commit()
     return {"user": user}
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from heirwell.auth.codes import consume_code, delete_codes
+from heirwell.auth.codes import delete_codes
 from heirwell.auth.models import User
 from heirwell.auth.users import delete_user, find_user_by_email, load_locked_user
 from heirwell.errors import ApiError, ErrorCode
@@ -8,15 +8,13 @@ from heirwell.live_updates.signals import announce_account_change
 from heirwell.services import get_services
 
 
-def change_email(user_id: UUID, email: str, code: str) -> User:
-    # The code comes first, so that only the owner of an address learns that it is taken.
-    consume_code(email, code)
-    holder = find_user_by_email(email)
-    if holder is not None and holder.id != user_id:
+def change_email(user_id: UUID, verified_email: str) -> User:
+    owner = find_user_by_email(verified_email)
+    if owner is not None and owner.id != user_id:
         raise ApiError(ErrorCode.EMAIL_TAKEN)
 
     user = load_locked_user(user_id)
-    user.email = email
+    user.email = verified_email
     user.suggested_email = None
     announce_account_change(user_id)
     return user

@@ -1,8 +1,8 @@
 """Mailed six-digit codes, which prove that the user reads an address."""
 
 import hmac
-import logging
 import secrets
+from dataclasses import dataclass
 from datetime import timedelta
 
 from flask import render_template
@@ -13,11 +13,8 @@ from heirwell.clock import get_current_time
 from heirwell.database import acquire_advisory_lock, db
 from heirwell.encryption import compute_keyed_hash
 from heirwell.errors import ApiError, ErrorCode
-from heirwell.mail import Mail, MailError, TransientMailError
-from heirwell.services import get_services
+from heirwell.mail import Mail
 from heirwell.settings import get_settings
-
-logger = logging.getLogger(__name__)
 
 CODE_LIFETIME_MINUTES = 10
 MAX_ATTEMPTS = 5
@@ -25,8 +22,14 @@ HOURLY_CODES_PER_EMAIL = 5
 RATE_LIMIT_WINDOW = timedelta(hours=1)
 
 
-def send_code(email: str, client_address: str) -> None:
-    """Commit a code that replaces the earlier ones for `email`, then mail it."""
+@dataclass(frozen=True)
+class IssuedCode:
+    row: SignInCode
+    mail: Mail
+
+
+def issue_code(email: str, client_address: str) -> IssuedCode:
+    """Store a code that replaces the earlier ones for `email`, and build its message."""
     code = f"{secrets.randbelow(1_000_000):06d}"
     stored_code = SignInCode(
         email_hash=_hash_email(email),
@@ -36,23 +39,11 @@ def send_code(email: str, client_address: str) -> None:
     )
     _enforce_rate_limits(stored_code)
     db.session.add(stored_code)
-    # Committed first, so that a slow mail server holds no lock and no database connection.
-    db.session.commit()
-
-    try:
-        with get_services().mail_sender.open_connection() as connection:
-            connection.send_mail(_build_mail(email, code))
-    except MailError as error:
-        logger.exception("Sending a sign-in code failed")
-        if isinstance(error, TransientMailError):
-            # Retries during an outage must not use up the user's codes for the hour.
-            db.session.delete(stored_code)
-            db.session.commit()
-        raise ApiError(ErrorCode.MAIL_UNAVAILABLE) from error
+    return IssuedCode(stored_code, _build_mail(email, code))
 
 
-def consume_code(email: str, code: str) -> None:
-    """Use up the newest code for `email`. Call before any write: a wrong `code` commits."""
+def consume_code(email: str, code: str) -> bool:
+    """Invalidate the newest code for `email`. A wrong `code` costs an attempt and returns False."""
     newest_first = select(SignInCode).order_by(SignInCode.id.desc())
     stored_code = db.session.scalar(
         newest_first.filter_by(email_hash=_hash_email(email)).limit(1).with_for_update()
@@ -63,10 +54,9 @@ def consume_code(email: str, code: str) -> None:
 
     if not hmac.compare_digest(stored_code.code_hash, _hash_code(email, code)):
         stored_code.remaining_attempts -= 1
-        # The attempt must count although the request fails.
-        db.session.commit()
-        raise ApiError(ErrorCode.CODE_INVALID)
+        return False
     stored_code.remaining_attempts = 0
+    return True
 
 
 def delete_codes(email: str) -> None:

@@ -18,7 +18,7 @@ KEY_SET_URL = "https://www.googleapis.com/oauth2/v3/certs"
 ISSUERS = ("https://accounts.google.com", "accounts.google.com")
 CLOCK_LEEWAY_SECONDS = 60
 KEY_SET_LIFETIME = timedelta(hours=1)
-# Bounds the requests that tokens with made-up key ids can cause.
+# Bounds the requests that tokens with unknown key ids can cause.
 MIN_REFRESH_INTERVAL = timedelta(minutes=1)
 
 

@@ -25,7 +25,7 @@ class TokenRejectedError(Exception):
 
 
 class ProviderUnavailableError(Exception):
-    """The provider gave no verdict on the token."""
+    """The provider was unreachable or returned an error."""
 
 
 class TokenVerifier(Protocol):

@@ -1,7 +1,6 @@
 import logging
 from dataclasses import dataclass
 
-from heirwell.auth.codes import consume_code
 from heirwell.auth.models import User
 from heirwell.auth.providers import AuthProvider, ProviderUnavailableError, TokenRejectedError
 from heirwell.auth.sessions import create_session_token
@@ -18,9 +17,8 @@ class SignInResult:
     user: User
 
 
-def sign_in_with_code(email: str, code: str) -> SignInResult:
-    consume_code(email, code)
-    user = find_or_create_email_user(email, AuthProvider.EMAIL)
+def sign_in_with_email(verified_email: str) -> SignInResult:
+    user = find_or_create_email_user(verified_email, AuthProvider.EMAIL)
     return SignInResult(create_session_token(user), user)
 
 

@@ -29,7 +29,7 @@ def load_locked_user(user_id: UUID) -> User:
 
 
 def find_user_by_email(email: str) -> User | None:
-    """Return the holder of `email`. No other transaction can claim it until this one ends."""
+    """Return the owner of `email`. No other transaction can claim it until this one ends."""
     acquire_advisory_lock(f"user_email:{email}")
     return db.session.scalar(select(User).filter_by(email=email))
 

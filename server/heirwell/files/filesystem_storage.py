@@ -14,6 +14,9 @@ class FilesystemStorage:
     def write_file(self, user_id: UUID, key: str, content: bytes) -> None:
         directory = self._get_user_directory(user_id)
         directory.mkdir(mode=0o700, parents=True, exist_ok=True)
+        # Callers hold the user's lock, so any temporary file is from a killed process.
+        for stale_path in directory.glob("*.tmp"):
+            stale_path.unlink()
         temporary_path = directory / f"{uuid4()}.tmp"
         try:
             temporary_path.write_bytes(content)

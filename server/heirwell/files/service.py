@@ -20,7 +20,7 @@ def store_pdf(user_id: UUID, key: str, content: bytes) -> None:
     if not content.startswith(PDF_SIGNATURE):
         raise ApiError(ErrorCode.INVALID_REQUEST, "The body is not a PDF.")
 
-    # The lock also keeps an upload from outliving a concurrent deletion of the account.
+    # The lock also prevents a write after a concurrent deletion of the account.
     lock_user(user_id)
     other_files = select(func.count()).where(StoredFile.user_id == user_id, StoredFile.key != key)
     if db.session.scalars(other_files).one() >= MAX_FILE_COUNT:

@@ -1,13 +1,13 @@
 import logging
 from contextlib import closing
-from typing import NoReturn
+from typing import NoReturn, cast
 
 import gevent
 from flask import Flask
 from flask_socketio import SocketIO
 from gevent.select import select
 from psycogreen.gevent import patch_psycopg
-from psycopg2.extensions import Notify
+from psycopg2 import extensions
 from sqlalchemy import Engine
 
 from heirwell.database import AUTOCOMMIT_BIND, db
@@ -20,6 +20,7 @@ TOPICS_BY_CHANNEL: dict[str, str] = {
     SignalChannel.RECORDS_CHANGED: "records",
     SignalChannel.ACCOUNT_CHANGED: "account",
 }
+LISTEN_STATEMENT = "; ".join(f"LISTEN {channel}" for channel in SignalChannel)
 RECONNECT_DELAY_SECONDS = 2
 KEEPALIVE_INTERVAL_SECONDS = 30
 
@@ -43,11 +44,12 @@ def _run_listener(engine: Engine, socketio: SocketIO) -> NoReturn:
 
 
 def _relay_notifications(engine: Engine, socketio: SocketIO) -> NoReturn:
-    with closing(engine.raw_connection()) as connection:
-        connection.detach()
+    pooled_connection = engine.raw_connection()
+    connection = cast(extensions.connection, pooled_connection.driver_connection)
+    pooled_connection.detach()
+    with closing(connection):
         cursor = connection.cursor()
-        for channel in SignalChannel:
-            cursor.execute(f"LISTEN {channel}")
+        cursor.execute(LISTEN_STATEMENT)
         # Notifications that were sent while nothing listened are lost, so every device pulls.
         for topic in TOPICS_BY_CHANNEL.values():
             socketio.emit(CHANGED_EVENT, {"topic": topic})
@@ -58,11 +60,11 @@ def _relay_notifications(engine: Engine, socketio: SocketIO) -> NoReturn:
             if readable:
                 connection.poll()
             else:
-                # An idle connection does not notice by itself that its peer is gone.
-                cursor.execute("SELECT 1")
+                # Only a statement detects an unresponsive server. LISTEN is idempotent.
+                cursor.execute(LISTEN_STATEMENT)
 
 
-def _dispatch_notification(notification: Notify, socketio: SocketIO) -> None:
+def _dispatch_notification(notification: extensions.Notify, socketio: SocketIO) -> None:
     room = notification.payload
     if topic := TOPICS_BY_CHANNEL.get(notification.channel):
         socketio.emit(CHANGED_EVENT, {"topic": topic}, to=room)

@@ -3,7 +3,7 @@ from flask import Blueprint
 
 from heirwell.database import db
 from heirwell.maintenance.cleanup import delete_expired_data
-from heirwell.maintenance.key_rotation import reencrypt_files, reencrypt_rows
+from heirwell.maintenance.key_rotation import reencrypt_data
 from heirwell.maintenance.restore import advance_revisions, restart_monitors, suspend_unsent_notices
 
 blueprint = Blueprint("maintenance", __name__, cli_group=None)
@@ -18,8 +18,10 @@ def run_cleanup() -> None:
 @blueprint.cli.command("rotate-encryption-key")
 def run_key_rotation() -> None:
     """Re-encrypt every row and file with the first of ENCRYPTION_KEYS."""
-    click.echo(f"Rows re-encrypted: {reencrypt_rows()}")
-    click.echo(f"Files re-encrypted: {reencrypt_files()}")
+    result = reencrypt_data()
+    click.echo(f"Rows and files re-encrypted: {result.success_count}")
+    if result.failure_count:
+        raise click.ClickException(f"Rows and files that no key decrypts: {result.failure_count}")
 
 
 @blueprint.cli.command("finish-restore")

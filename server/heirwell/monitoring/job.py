@@ -54,11 +54,11 @@ def advance_due_monitors() -> None:
 
 def _retry_monitor(monitor: MonitorSnapshot, now: datetime) -> bool:
     """Advance `monitor` alone. On failure, leave it for the next run and return False."""
-    is_settled = not _relock_monitor(monitor) or _try_advance_monitors([monitor], now)
-    if not is_settled and _relock_monitor(monitor):
+    is_resolved = not _relock_monitor(monitor) or _try_advance_monitors([monitor], now)
+    if not is_resolved and _relock_monitor(monitor):
         save_monitors([replace(monitor, next_action_at=now + MIN_ACTION_DELAY)])
     db.session.commit()
-    return is_settled
+    return is_resolved
 
 
 def _relock_monitor(monitor: MonitorSnapshot) -> bool:
@@ -72,7 +72,9 @@ def _try_advance_monitors(monitors: Sequence[MonitorSnapshot], now: datetime) ->
         db.session.commit()
     except Exception:
         logger.exception(
-            "A batch of %d failed, from monitor %s", len(monitors), monitors[0].user_id
+            "Advancing monitors failed: batch_size=%d first_user_id=%s",
+            len(monitors),
+            monitors[0].user_id,
         )
         db.session.rollback()
         return False
@@ -116,9 +118,9 @@ def _build_reminders(
     else:
         asked_at = compute_timeline(transition.monitor, now).verifiers_asked_at
         content = compose_grace_reminder(planner.name, url, verifier_names, asked_at)
-    # The e-mail preference mutes only the daily repeats, since a push can go to a lost phone.
-    is_muted = transition.effect is Effect.REMIND_IN_GRACE and not planner.is_email_enabled
-    return build_alerts(planner, content, is_email_required=not is_muted)
+    # The e-mail preference applies only to daily reminders, since a push can go to a lost phone.
+    is_email_required = planner.is_email_enabled or transition.effect is not Effect.REMIND_IN_GRACE
+    return build_alerts(planner, content, is_email_required=is_email_required)
 
 
 def _build_requests(

@@ -1,4 +1,4 @@
-"""Who is told what after a confirmed death. The preview and the delivery share this code."""
+"""Selects the recipients and shares of the notices, for both the preview and the delivery."""
 
 from collections import defaultdict
 from collections.abc import Sequence

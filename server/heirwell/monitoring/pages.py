@@ -22,30 +22,30 @@ blueprint = Blueprint("monitoring_pages", __name__, template_folder="templates")
 
 @blueprint.route(f"/{LinkKind.VERIFY}/<token>", methods=["GET", "POST"])
 def serve_verification(token: str) -> Response:
-    locked = lock_link(LinkKind.VERIFY, token) or abort(404)
-    if locked.status is not LinkStatus.OPEN:
-        return _render_link_page(f"verify/{locked.status}", locked, 410)
+    locked_link = lock_link(LinkKind.VERIFY, token) or abort(404)
+    if locked_link.status is not LinkStatus.OPEN:
+        return _render_link_page(f"verify/{locked_link.status}", locked_link, 410)
     if request.method != "POST":
-        return _render_link_page("verify/open", locked, has_error=False)
+        return _render_link_page("verify/open", locked_link, has_error=False)
 
     response = _parse_response()
     if response is None:
-        return _render_link_page("verify/open", locked, 422, has_error=True)
-    record_answer(locked, response)
-    return _commit_and_render_page(f"verify/{response}", locked)
+        return _render_link_page("verify/open", locked_link, 422, has_error=True)
+    record_answer(locked_link, response)
+    return _commit_and_render_page(f"verify/{response}", locked_link)
 
 
 @blueprint.route(f"/{LinkKind.CHECK_IN}/<token>", methods=["GET", "POST"])
 def serve_check_in(token: str) -> Response:
-    locked = lock_link(LinkKind.CHECK_IN, token) or abort(404)
-    if locked.status is not LinkStatus.OPEN:
-        return _render_link_page(f"check_in/{locked.status}", locked, 410)
+    locked_link = lock_link(LinkKind.CHECK_IN, token) or abort(404)
+    if locked_link.status is not LinkStatus.OPEN:
+        return _render_link_page(f"check_in/{locked_link.status}", locked_link, 410)
     # A scanner's empty POST would otherwise keep checking in for a planner who has died.
     if request.method != "POST" or request.form.get("response") != "ok":
-        return _render_link_page("check_in/open", locked)
+        return _render_link_page("check_in/open", locked_link)
 
-    record_link_check_in(locked)
-    return _commit_and_render_page("check_in/done", locked)
+    record_link_check_in(locked_link)
+    return _commit_and_render_page("check_in/done", locked_link)
 
 
 @blueprint.get(f"/{LinkKind.NOTICE}/<token>")
@@ -75,17 +75,19 @@ def _parse_response() -> VerifierResponse | None:
     return None
 
 
-def _render_link_page(name: str, locked: LockedLink, status: int = 200, **context: Any) -> Response:
+def _render_link_page(
+    name: str, locked_link: LockedLink, status: int = 200, **context: Any
+) -> Response:
     return render_page(
         f"monitoring/{name}.html",
         status,
-        planner_name=load_planner(locked.monitor.user_id).name,
-        interval_days=locked.monitor.interval_days,
+        planner_name=load_planner(locked_link.monitor.user_id).name,
+        interval_days=locked_link.monitor.interval_days,
         **context,
     )
 
 
-def _commit_and_render_page(name: str, locked: LockedLink) -> Response:
-    page = _render_link_page(name, locked)
+def _commit_and_render_page(name: str, locked_link: LockedLink) -> Response:
+    page = _render_link_page(name, locked_link)
     db.session.commit()
     return page

@@ -1,4 +1,4 @@
-"""Who a monitor belongs to, and the channels that reach them."""
+"""Loads the owner of a monitor, and selects the channels for their alerts."""
 
 from collections.abc import Collection
 from dataclasses import dataclass

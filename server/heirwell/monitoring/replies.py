@@ -30,7 +30,7 @@ def _handle_message(content: bytes) -> None:
     """Act on one message and commit. A repeat has no effect, so workers can share a mailbox."""
     try:
         reply = parse_reply(content)
-    # The email package raises assorted errors on malformed headers, and anyone can send those.
+    # The email package raises undocumented exception types for malformed headers.
     except Exception:
         logger.exception("A malformed reply was skipped")
         return
@@ -38,32 +38,33 @@ def _handle_message(content: bytes) -> None:
         return
 
     has_open_code = reply.answer is not None and _apply_answer(reply.sender, reply.answer)
-    db.session.commit()
     if not has_open_code:
         _clarify_open_requests(reply.sender)
+    db.session.commit()
 
 
 def _apply_answer(sender: str, answer: Answer) -> bool:
     """Return False when the reply code belongs to no open link."""
-    locked = lock_link_by_reply_code(answer.reply_code)
-    if locked is None or locked.status is not LinkStatus.OPEN:
+    locked_link = lock_link_by_reply_code(answer.reply_code)
+    if locked_link is None or locked_link.status is not LinkStatus.OPEN:
         return False
-    verifier = db.session.get_one(Verifier, locked.link.verifier_id)
+    verifier = db.session.get_one(Verifier, locked_link.link.verifier_id)
     if verifier.email == sender:
-        record_answer(locked, answer.response)
+        record_answer(locked_link, answer.response)
     else:
         # A verifier who replied from an alias must learn that the answer did not count.
-        _queue_clarification(locked.monitor, verifier)
+        _queue_clarification(locked_link.monitor, verifier)
     return True
 
 
 def _clarify_open_requests(sender: str) -> None:
-    for user_id in db.session.scalars(select(Verifier.user_id).filter_by(email=sender)).all():
+    # Ordered, so that two workers lock the monitors in the same order.
+    query = select(Verifier.user_id).filter_by(email=sender).order_by(Verifier.user_id)
+    for user_id in db.session.scalars(query).all():
         monitor = lock_monitor(user_id)
         verifier = db.session.scalar(select(Verifier).filter_by(user_id=user_id, email=sender))
         if verifier and monitor.state is MonitorState.AWAITING_CONFIRMATION:
             _queue_clarification(monitor, verifier)
-        db.session.commit()
 
 
 def _queue_clarification(monitor: MonitorSnapshot, verifier: Verifier) -> None:

@@ -1,4 +1,4 @@
-"""What the planner can do from the app."""
+"""The operations behind the /monitor endpoints."""
 
 from collections.abc import Sequence
 from dataclasses import replace
@@ -112,7 +112,7 @@ def _list_missing_prerequisites(planner: Planner) -> list[Prerequisite]:
 
 def _enforce_prerequisites(planner: Planner, *, was_running: bool) -> None:
     missing = _list_missing_prerequisites(planner)
-    # A running monitor outlives its last beneficiary, and its settings must stay editable.
+    # A monitor keeps running without a beneficiary, so its settings must stay editable.
     if was_running and Prerequisite.BENEFICIARY in missing:
         missing.remove(Prerequisite.BENEFICIARY)
     if missing:

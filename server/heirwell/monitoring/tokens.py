@@ -27,7 +27,7 @@ def generate_url(kind: LinkKind) -> SecretUrl:
 
 
 def hash_token(kind: LinkKind, token: str) -> str:
-    """Hash without a key, so that links outlive SECRET_KEY. `kind` binds a token to its page."""
+    """Hash without SECRET_KEY, so that changing it voids no link. `kind` scopes the token."""
     return hashlib.sha256(f"{kind}:{token}".encode()).hexdigest()
 
 

@@ -26,7 +26,7 @@ RETRY_DELAYS = [timedelta(minutes=10), timedelta(hours=3), timedelta(hours=18)]
 # The app shows the status of these kinds, so their rows remain after delivery.
 TRACKED_KINDS = {MessageKind.INTRODUCTION, MessageKind.NOTICE}
 
-# In order of priority. A crash repeats the batch in progress, which only reminders can tolerate.
+# By priority. A crash resends the uncommitted batch, so only planner alerts are batched.
 BATCH_SIZES = {
     MessageKind.NOTICE: 1,
     MessageKind.INTRODUCTION: 1,
@@ -79,7 +79,7 @@ def _attempt_delivery(message: OutboxMessage, ciphertext: str, connection: MailC
         _send_message(message, decrypt_value(ciphertext)[message.channel], connection)
     except (ChannelUnavailableError, PermanentMailError):
         logger.info("Message %s was refused on channel %s", message.id, message.channel)
-        _abandon_channel(message)
+        _use_fallback_or_fail(message)
     # An uncaught error would leave this message first in the queue and block all the others.
     except Exception:
         logger.exception("Message %s failed on channel %s", message.id, message.channel)
@@ -133,13 +133,13 @@ def _record_success(message: OutboxMessage, now: datetime) -> None:
 def _record_failure(message: OutboxMessage, now: datetime) -> None:
     # Retrying a push would delay the e-mail that replaces it.
     if message.channel is Channel.PUSH or message.failure_count == len(RETRY_DELAYS):
-        _abandon_channel(message)
+        _use_fallback_or_fail(message)
         return
     message.next_attempt_at = now + RETRY_DELAYS[message.failure_count]
     message.failure_count += 1
 
 
-def _abandon_channel(message: OutboxMessage) -> None:
+def _use_fallback_or_fail(message: OutboxMessage) -> None:
     if message.fallback_channel and message.channel is not message.fallback_channel:
         message.channel = message.fallback_channel
         message.failure_count = 0

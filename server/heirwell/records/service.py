@@ -25,7 +25,7 @@ MAX_RECORD_COUNTS = {
     RecordType.BENEFICIARY: 250,
     RecordType.SIGNED_COPY: 500,
 }
-# Their ids are fixed and a deleted id never returns, so a delete would disable them for good.
+# Their ids are fixed and a tombstone is permanent, so a delete would block every later save.
 UNDELETABLE_TYPES = {RecordType.PROFILE, RecordType.DOCUMENT}
 
 
@@ -61,7 +61,7 @@ def delete_record(key: RecordKey, updated_at: datetime) -> Change:
 
 
 def list_changes(user_id: UUID, since_revision: int) -> ChangePage:
-    # The lock keeps a write from landing between the query for versions and those for rows.
+    # The lock keeps a write from committing between the query for versions and those for rows.
     lock_user(user_id)
     versions = list_versions(user_id, since_revision, limit=PAGE_SIZE + 1)
     changes = _load_changes(user_id, versions[:PAGE_SIZE])

@@ -66,6 +66,16 @@ def test_deleting_a_users_files_leaves_those_of_others(storage):
     assert storage.read_file(OTHER_USER_ID, "will") == b"second"
 
 
+def test_write_removes_the_temporary_file_of_a_killed_process(filesystem_storage, tmp_path):
+    user_directory = tmp_path / "files" / str(USER_ID)
+    user_directory.mkdir(parents=True)
+    (user_directory / "interrupted.tmp").write_bytes(b"partial")
+
+    filesystem_storage.write_file(USER_ID, "will", b"content")
+
+    assert [path.name for path in user_directory.iterdir()] == ["will"]
+
+
 def test_missing_bucket_is_a_storage_error(s3_storage):
     with pytest.raises(StorageError):
         S3Storage("missing-bucket").read_file(USER_ID, "will")

@@ -8,11 +8,11 @@ from tests.support.smtp import request_code
 
 @pytest.fixture
 def run_cleanup(app, advance_real_time):
-    def run(after_days=0):
+    def advance_time_and_run(after_days=0):
         advance_real_time(days=after_days)
         return run_command(app, "delete-expired-data")
 
-    return run
+    return advance_time_and_run
 
 
 @pytest.fixture(autouse=True)

@@ -48,3 +48,12 @@ def test_rotated_files_need_only_the_new_key(app_with_both_keys, new_key_device)
     run_command(app_with_both_keys, "rotate-encryption-key")
 
     assert new_key_device.get("/files/signed-will").data == build_pdf("Rotated")
+
+
+def test_rotation_skips_and_reports_a_corrupt_row(app_with_both_keys, database):
+    database.exec_driver_sql("UPDATE assets SET notes = 'corrupt'")
+
+    assert run_command(app_with_both_keys, "rotate-encryption-key").splitlines() == [
+        "Rows and files re-encrypted: 4",
+        "Error: Rows and files that no key decrypts: 1",
+    ]

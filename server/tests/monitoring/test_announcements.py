@@ -1,23 +1,12 @@
 import pytest
-from sqlalchemy import select
 
 from heirwell.monitoring.job import advance_due_monitors
 from heirwell.notifications.delivery import deliver_due_messages
 
 
 @pytest.fixture
-def list_announced_users(database):
-    """Return a function that runs `action` and lists the user ids on `account_changed`."""
-
-    def run_action(action):
-        database.exec_driver_sql("LISTEN account_changed")
-        database.connection.notifies.clear()
-        action()
-        database.execute(select(1))
-        return {notification.payload for notification in database.connection.notifies}
-
-    yield run_action
-    database.exec_driver_sql("UNLISTEN *")
+def list_announced_users(list_notify_payloads):
+    return lambda action: set(list_notify_payloads("account_changed", action))
 
 
 def test_check_in_is_announced(active_monitor, list_announced_users, device):

@@ -129,7 +129,7 @@ class MonitorHistory(RuleBasedStateMachine):
             assert (state == "triggered") == self._is_triggered
 
     @invariant()
-    def check_that_no_request_outlives_its_round(self):
+    def check_that_no_request_is_sent_after_its_round(self):
         if any("/verify/" in item.text for item in self._inbox.messages[self._round_start_index :]):
             assert self._find_state() in ("awaiting_confirmation", "triggered", None)
 
@@ -148,7 +148,7 @@ class MonitorHistory(RuleBasedStateMachine):
         self._smtp_sink.refusals = {}
         self._monitor.advance_clock(days=1)
         self.requeue_failures()
-        self.check_that_no_request_outlives_its_round()
+        self.check_that_no_request_is_sent_after_its_round()
         assert self._count_notices() == Counter(self._expected_recipient_ids)
 
     def _answer_request(self, keyword, age, is_reply):

@@ -36,7 +36,7 @@ def run_overlapping(database):
             is_paused.set()
             assert can_commit.wait(TIMEOUT_SECONDS)
 
-    def run(first, second):
+    def run_actions(first, second):
         with ThreadPoolExecutor(2) as executor:
             event.listen(db.session, "before_commit", pause_first_commit)
             first_future = executor.submit(first)
@@ -46,7 +46,7 @@ def run_overlapping(database):
             can_commit.set()
             return first_future.result(), second_future.result()
 
-    yield run
+    yield run_actions
     event.remove(db.session, "before_commit", pause_first_commit)
 
 
@@ -77,6 +77,22 @@ def test_job_skips_the_row_that_a_check_in_holds(overdue_monitor, run_overlappin
     monitor.run_jobs()
 
     assert (monitor.get_state(), monitor.list_recipients()) == ("active", [])
+
+
+def test_check_in_during_a_reminder_batch_cancels_the_queued_requests(
+    overdue_monitor, run_overlapping, database
+):
+    monitor = overdue_monitor
+    monitor.run_job(advance_due_monitors)
+    database.exec_driver_sql(
+        "UPDATE outbox_messages SET next_attempt_at = next_attempt_at + interval '10 minutes' "
+        "WHERE kind = 'request'"
+    )
+
+    run_overlapping(lambda: monitor.run_job(deliver_due_messages), monitor.post_check_in)
+    monitor.run_jobs_after(minutes=10)
+
+    assert monitor.list_recipients() == [PLANNER]
 
 
 def test_confirmation_during_a_check_in_is_void(awaiting_monitor, run_overlapping):

@@ -103,7 +103,7 @@ def test_push_preference_off_selects_email(monitor):
     assert monitor.list_recipients() == [PLANNER]
 
 
-def test_email_preference_off_mutes_only_the_daily_repeats(monitor):
+def test_email_preference_off_applies_only_to_daily_reminders(monitor):
     save_preferences(monitor, push=True, email=False)
 
     monitor.advance_to_state("grace")

@@ -106,8 +106,8 @@ def test_answer_to_an_unclear_reply_has_a_working_link(monitor):
     assert monitor.get_state() == "active"
 
 
-def test_stranger_gets_no_answer(monitor):
-    monitor.send_reply(build_reply("Hello?", sender="stranger@example.com"))
+def test_unknown_sender_gets_no_answer(monitor):
+    monitor.send_reply(build_reply("Hello?", sender="unknown@example.com"))
 
     assert get_outcome(monitor) == ("awaiting_confirmation", [])
 

@@ -70,7 +70,12 @@ def test_verifier_needs_an_email_address_without_a_gateway(off_monitor, replace_
     response = off_monitor.put_settings(verifiers=[ANA, {"name": "Carmen", "phone": PHONE}])
 
     assert [*response.json["fieldErrors"]] == ["verifiers.1.email"]
-    assert off_monitor.get_monitor()["smsAvailable"] is False
+
+
+def test_sms_is_unavailable_without_a_gateway(device, replace_services):
+    replace_services(sms_sender=None)
+
+    assert device.get("/monitor").json["smsAvailable"] is False
 
 
 @pytest.mark.parametrize(
@@ -117,8 +122,11 @@ def test_monitor_keeps_running_without_its_last_beneficiary(active_monitor):
     assert (monitor["state"], monitor["missingPrerequisites"]) == ("active", ["beneficiary"])
 
 
-def test_another_user_sees_nothing_of_the_monitor(active_monitor, other_user_device):
+def test_another_user_sees_no_verifier(active_monitor, other_user_device):
     assert other_user_device.get("/monitor").json["verifiers"] == []
+
+
+def test_another_user_sees_no_notice(active_monitor, other_user_device):
     assert other_user_device.get("/monitor/notices").json == {"notices": []}
 
 

@@ -20,7 +20,7 @@ def build_active_monitor(**settings):
     return compute_transition(monitor, Event.ENABLE, START_TIME).monitor
 
 
-def simulate_silence(monitor, day_count, run_interval=timedelta(hours=1)):
+def simulate_job_runs(monitor, day_count, run_interval=timedelta(hours=1)):
     """Return the final monitor, and the day and effect of each run that had one."""
     effects = []
     for index in range(timedelta(days=day_count) // run_interval):
@@ -31,8 +31,8 @@ def simulate_silence(monitor, day_count, run_interval=timedelta(hours=1)):
     return monitor, effects
 
 
-def test_silence_leads_to_daily_reminders_and_then_weekly_requests():
-    _, effects = simulate_silence(build_active_monitor(grace_days=7), day_count=53)
+def test_missed_check_in_leads_to_daily_reminders_and_then_weekly_requests():
+    _, effects = simulate_job_runs(build_active_monitor(grace_days=7), day_count=53)
 
     assert effects == [
         (30, Effect.REMIND),
@@ -43,13 +43,13 @@ def test_silence_leads_to_daily_reminders_and_then_weekly_requests():
 
 
 def test_late_runs_skip_no_daily_reminder():
-    _, effects = simulate_silence(build_active_monitor(grace_days=14), 46, timedelta(hours=7))
+    _, effects = simulate_job_runs(build_active_monitor(grace_days=14), 46, timedelta(hours=7))
 
     assert [effect for _, effect in effects].count(Effect.REMIND_IN_GRACE) == 13
 
 
-def test_ten_years_of_silence_never_trigger():
-    monitor, _ = simulate_silence(build_active_monitor(), 3650, timedelta(days=1))
+def test_ten_years_without_an_answer_never_trigger():
+    monitor, _ = simulate_job_runs(build_active_monitor(), 3650, timedelta(days=1))
 
     assert monitor.state is MonitorState.AWAITING_CONFIRMATION
 

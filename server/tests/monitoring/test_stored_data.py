@@ -1,12 +1,18 @@
 import pytest
+from cryptography.fernet import Fernet
+from pydantic import SecretStr
 
 from heirwell.database import Base
 from heirwell.logs import RedactingFormatter
 from heirwell.monitoring.links import delete_expired_links
+from tests.support.commands import run_command
+from tests.support.device import Device
 from tests.support.monitoring import (
     BENEFICIARY,
+    PLANNER,
     SECOND_BENEFICIARY,
     VERIFIER,
+    MonitorDriver,
     extract_reply_code,
 )
 from tests.support.plans import list_nonempty_tables
@@ -72,3 +78,15 @@ def test_cleanup_deletes_a_link_180_days_after_its_expiry(
     awaiting_monitor.run_job(delete_expired_links)
 
     assert client.get(awaiting_monitor.find_link(VERIFIER)).status_code == expected_status
+
+
+def test_queued_notice_is_sent_after_a_key_rotation(awaiting_monitor, build_app, settings, inbox):
+    new_key = SecretStr(Fernet.generate_key().decode())
+    awaiting_monitor.post_confirmation()
+
+    app_with_both_keys = build_app(encryption_keys=[new_key, *settings.encryption_keys])
+    run_command(app_with_both_keys, "rotate-encryption-key")
+    monitor = MonitorDriver(Device.sign_in(build_app(encryption_keys=[new_key]), PLANNER), inbox)
+    monitor.run_jobs()
+
+    assert monitor.get_log() == {"leo": ("email", "sent"), "mia": ("email", "sent")}

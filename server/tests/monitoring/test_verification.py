@@ -122,10 +122,15 @@ def test_denial_after_the_trigger_changes_nothing(monitor):
     assert (response.status_code, monitor.get_state()) == (410, "triggered")
 
 
-def test_planner_cannot_undo_the_trigger(monitor):
+def test_check_in_cannot_undo_the_trigger(monitor):
     monitor.post_confirmation()
 
     assert get_error(monitor.post_check_in()) == (409, "monitor_triggered")
+
+
+def test_turning_off_cannot_undo_the_trigger(monitor):
+    monitor.post_confirmation()
+
     assert get_error(monitor.put_settings(enabled=False)) == (409, "monitor_triggered")
 
 

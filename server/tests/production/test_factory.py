@@ -77,7 +77,7 @@ def test_provider_without_settings_is_refused(provider):
     assert get_error(response) == (400, "provider_not_configured")
 
 
-def test_made_up_google_token_is_rejected(monkeypatch):
+def test_malformed_google_token_is_rejected(monkeypatch):
     monkeypatch.setenv("GOOGLE_CLIENT_IDS", "first-client,second-client")
     # The token must fail before any request for Google's keys.
     monkeypatch.delattr("requests.get")

@@ -18,7 +18,7 @@ def connect_socket(gunicorn, database):
     wait_until(lambda: database.exec_driver_sql(f"SELECT count(*) FROM {LISTENERS}").scalar())
     clients = []
 
-    def connect(token, **options):
+    def connect_client(token, **options):
         events = Queue()
         client = socketio.Client(
             reconnection=False, handle_sigint=False, websocket_extra_options=options
@@ -34,7 +34,7 @@ def connect_socket(gunicorn, database):
         )
         return lambda: events.get(timeout=TIMEOUT_SECONDS)
 
-    yield connect
+    yield connect_client
     for client in clients:
         client.disconnect()
 

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 import click
 from flask import Blueprint
 
@@ -5,6 +7,10 @@ from heirwell.database import db
 from heirwell.maintenance.cleanup import delete_expired_data
 from heirwell.maintenance.key_rotation import reencrypt_data
 from heirwell.maintenance.restore import advance_revisions, restart_monitors, suspend_unsent_notices
+from heirwell.monitoring.state_machine import RUNNING_STATES, Event
+from heirwell.monitoring.store import lock_monitor
+from heirwell.monitoring.transitions import end_round
+from heirwell.services import get_services
 
 blueprint = Blueprint("maintenance", __name__, cli_group=None)
 
@@ -34,3 +40,14 @@ def finish_restore() -> None:
     click.echo(f"Notices suspended: {len(notice_ids)}")
     for notice_id in notice_ids:
         click.echo(notice_id)
+
+
+@blueprint.cli.command("disable-monitor")
+@click.argument("user_id", type=click.UUID)
+def disable_monitor(user_id: UUID) -> None:
+    """Turn off a running monitor, such as one whose trigger is missing from a restored backup."""
+    monitor = lock_monitor(user_id)
+    if monitor.state not in RUNNING_STATES:
+        raise click.ClickException(f"No running monitor has user_id={user_id}")
+    end_round(monitor, Event.DISABLE, get_services().clock())
+    db.session.commit()

@@ -65,7 +65,7 @@ def start_scheduler(app: Flask) -> BackgroundScheduler:
 
 
 def stop_scheduler(scheduler: BackgroundScheduler) -> None:
-    """Wait for the running jobs. The outbox stops after its current message."""
+    """Wait for the running jobs. The outbox stops after its current batch."""
     shutdown_requested.set()
     scheduler.shutdown()
 

@@ -76,3 +76,24 @@ def test_status_of_a_queued_message_cannot_be_set(notice_ids, app):
     output = run_command(app, f"set-message-status {notice_ids['leo']} sent")
 
     assert output == f"Error: No failed message has id={notice_ids['leo']}\n"
+
+
+def test_notice_that_is_recorded_as_sent_has_its_due_time(awaiting_monitor, notice_ids, app):
+    run_command(app, "finish-restore")
+
+    run_command(app, f"set-message-status {notice_ids['leo']} sent")
+
+    entry = awaiting_monitor.get_monitor()["notificationLog"][0]
+    assert (entry["status"], entry["sentAt"]) == ("sent", "2030-02-08T12:00:00.000Z")
+
+
+def test_operator_disables_a_running_monitor(active_monitor, app, device):
+    run_command(app, f"disable-monitor {device.user['id']}")
+
+    assert active_monitor.get_state() == "off"
+
+
+def test_operator_cannot_disable_a_triggered_monitor(notice_ids, app, device):
+    output = run_command(app, f"disable-monitor {device.user['id']}")
+
+    assert output == f"Error: No running monitor has user_id={device.user['id']}\n"

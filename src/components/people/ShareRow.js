@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -11,7 +12,15 @@ const PERCENT_FIELD_WIDTH = 104;
 // On a narrower phone the avatar would leave no room for the name beside the field.
 const MIN_WINDOW_WIDTH_FOR_AVATAR = 350;
 
-export function ShareRow({ ref, person, percent, error, onChange, onRemove }) {
+/** Memoized, so that a keystroke renders one row of up to 100. Both handlers take `person.id`. */
+export const ShareRow = memo(function ShareRow({
+  ref,
+  person,
+  percent,
+  error,
+  onChange,
+  onRemove,
+}) {
   const { t } = useTranslation('people');
   const { fontScale, width } = useWindowDimensions();
   const fieldStyle = {
@@ -37,8 +46,8 @@ export function ShareRow({ ref, person, percent, error, onChange, onRemove }) {
             isLabelHidden
             isInvalid={Boolean(error)}
             value={percent}
-            onChange={onChange}
-            onBlur={() => onChange(parsePercentInput(percent).value ?? percent)}
+            onChange={(text) => onChange(person.id, text)}
+            onBlur={() => onChange(person.id, parsePercentInput(percent).value ?? percent)}
             trailing={<Text variant="secondary">%</Text>}
             inputMode="decimal"
             returnKeyType="done"
@@ -50,14 +59,14 @@ export function ShareRow({ ref, person, percent, error, onChange, onRemove }) {
             icon="close"
             variant="plain"
             label={t('shares.remove', { name: person.fullName })}
-            onPress={onRemove}
+            onPress={() => onRemove(person.id)}
           />
         </View>
       </View>
       <FieldError error={error} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.xs },

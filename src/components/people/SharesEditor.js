@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { MAX_ALLOCATION_COUNT } from '../../constants/limits';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { parsePercentInput } from '../../lib/allocations';
 import { appendShareRow, splitRowsEvenly } from '../../lib/shareForm';
 import { selectBeneficiariesById } from '../../redux/recordSelectors';
@@ -36,6 +37,13 @@ export function SharesEditor({ control, name, title, emptyMessage }) {
   const firstInvalidRow = rows.find((row) => parsePercentInput(row.percent).errorCode);
   const firstInvalidRowRef = useRef(null);
   useImperativeHandle(ref, () => ({ focus: () => firstInvalidRowRef.current?.focus() }));
+
+  const updateRow = useStableCallback((beneficiaryId, percent) =>
+    onChange(rows.map((row) => (row.beneficiaryId === beneficiaryId ? { ...row, percent } : row))),
+  );
+  const removeRow = useStableCallback((beneficiaryId) =>
+    onChange(rows.filter((row) => row.beneficiaryId !== beneficiaryId)),
+  );
 
   function openPicker() {
     Keyboard.dismiss();
@@ -70,10 +78,8 @@ export function SharesEditor({ control, name, title, emptyMessage }) {
           person={peopleById.get(row.beneficiaryId)}
           percent={row.percent}
           error={rowErrors?.[index] && t(`validation:${rowErrors[index].percent.message}`)}
-          onChange={(percent) =>
-            onChange(rows.map((other) => (other === row ? { ...row, percent } : other)))
-          }
-          onRemove={() => onChange(rows.filter((other) => other !== row))}
+          onChange={updateRow}
+          onRemove={removeRow}
         />
       ))}
       {rows.length < MAX_ALLOCATION_COUNT ? (

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import { STATE_NAMES } from '../constants/regions';
+import { memoizeByReference } from '../lib/memoize';
 import { mergePdfParts } from './pdf';
 import { getDefinition, getTemplate } from './registry';
 import { createChange } from './shared/changes';
@@ -31,15 +32,14 @@ export function validatePlan(type, plan, currentDate) {
 }
 
 // A will's status, its change lists and the estate plan all need the same input after each save.
-const inputsByPlan = new WeakMap();
+const getInputCache = memoizeByReference(() => ({}));
 
 /**
  * Returns the JSON-safe facts that the current template prints. Accepts a blocked plan. The result
  * is cached for each `plan` object, so neither may be mutated.
  */
 export function buildDocumentInput(type, plan, currentDate) {
-  if (!inputsByPlan.has(plan)) inputsByPlan.set(plan, {});
-  const inputs = inputsByPlan.get(plan);
+  const inputs = getInputCache(plan);
   const key = `${type}:${currentDate}`;
   inputs[key] ??= getDefinition(type).buildInput(createPipelineContext(type, plan, currentDate));
   return inputs[key];

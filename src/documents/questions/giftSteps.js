@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { formatPercent } from '../../lib/allocations';
 import { optionalAmountSchema } from '../../lib/fieldSchemas';
+import { memoizeByReference } from '../../lib/memoize';
 import { formatAmountInput } from '../../lib/money';
 import { isMinor } from '../shared/people';
 import {
@@ -33,8 +34,8 @@ function getAvailability(asset, { plan, currentDate }) {
 }
 
 /** Returns an option for every asset. Only one whose `availability` is available can be chosen. */
-export function listAssetOptions(context) {
-  return listAssets(context).map((asset) => {
+export const listAssetOptions = memoizeByReference((context) =>
+  listAssets(context).map((asset) => {
     const availability = getAvailability(asset, context);
     return {
       value: asset.id,
@@ -43,8 +44,8 @@ export function listAssetOptions(context) {
       textKey: `willQuestions:gifts.asset.${availability}`,
       params: { shares: formatShares(context, asset.allocations) },
     };
-  });
-}
+  }),
+);
 
 function listBequestOptions(context) {
   return listAssetOptions(context).filter((option) => option.availability === 'available');

@@ -23,10 +23,11 @@ const AUTOSAVE_DELAY_MS = 400;
  */
 function useStepContext({ type, plan, currentDate }) {
   const [documents] = useState(plan.documents);
-  return useMemo(
-    () => createWizardContext(type, { ...plan, documents }, currentDate),
-    [type, plan, documents, currentDate],
-  );
+  const { profile, beneficiaries, assets, signedCopies } = plan;
+  return useMemo(() => {
+    const stepPlan = { profile, beneficiaries, assets, documents, signedCopies };
+    return createWizardContext(type, stepPlan, currentDate);
+  }, [type, profile, beneficiaries, assets, documents, signedCopies, currentDate]);
 }
 
 /** The form of `step`. It saves shortly after each change, and never before the first. */

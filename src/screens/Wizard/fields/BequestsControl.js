@@ -1,12 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { memo, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ChoiceCard, ListCard, ListItem, Text } from '../../../components/ui';
 import { ASSET_TYPE_ICONS } from '../../../constants/icons';
 import { listAssetOptions } from '../../../documents/questions';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { useWizardText } from '../useWizardText';
 import { toggleValue } from './OptionControls';
+
+function getRowContent(option, formatText) {
+  const { type, name } = option.asset;
+  return { icon: ASSET_TYPE_ICONS[type], title: name, subtitle: formatText(option) };
+}
+
+// Memoized, so that a tap renders one card of up to 500.
+const BequestCard = memo(function BequestCard({ context, option, isSelected, onToggle }) {
+  const formatText = useWizardText(context);
+  return (
+    <ChoiceCard
+      role="checkbox"
+      isSelected={isSelected}
+      onPress={() => onToggle(option.value)}
+      {...getRowContent(option, formatText)}
+    />
+  );
+});
 
 export function BequestsControl({ context, field, value, onChange }) {
   const { t } = useTranslation('willQuestions');
@@ -17,6 +36,8 @@ export function BequestsControl({ context, field, value, onChange }) {
   const otherOptions = listAssetOptions(context).filter(
     (option) => option.availability !== 'available',
   );
+  const selectedIds = new Set(value);
+  const toggleAsset = useStableCallback((assetId) => onChange(toggleValue(value, assetId)));
   const idsBeforeEditRef = useRef(null);
 
   function openAssetEditor(assetId) {
@@ -31,24 +52,18 @@ export function BequestsControl({ context, field, value, onChange }) {
   });
   useEffect(() => navigation.addListener('focus', () => selectEditedAsset()), [navigation]);
 
-  const getContent = (option) => ({
-    icon: ASSET_TYPE_ICONS[option.asset.type],
-    title: option.asset.name,
-    subtitle: formatText(option),
-  });
-
   return (
     <>
       <Text role="heading" variant="heading">
         {t('gifts.assetsHeading')}
       </Text>
       {options.map((option) => (
-        <ChoiceCard
+        <BequestCard
           key={option.value}
-          role="checkbox"
-          isSelected={value.includes(option.value)}
-          onPress={() => onChange(toggleValue(value, option.value))}
-          {...getContent(option)}
+          context={context}
+          option={option}
+          isSelected={selectedIds.has(option.value)}
+          onToggle={toggleAsset}
         />
       ))}
       {otherOptions.map((option) => (
@@ -57,7 +72,7 @@ export function BequestsControl({ context, field, value, onChange }) {
             tone="neutral"
             actionLabel={t('gifts.editAsset')}
             onPress={() => openAssetEditor(option.value)}
-            {...getContent(option)}
+            {...getRowContent(option, formatText)}
           />
         </ListCard>
       ))}

@@ -1,6 +1,6 @@
 import { createFakeServer } from '../dev/fakeApi';
 import { createFakeBilling } from '../dev/fakeBilling';
-import { restoreSession, startSession } from '../src/redux/sessionThunks';
+import { restoreSession, startSession, suspendSession } from '../src/redux/sessionThunks';
 import { createStore } from '../src/redux/store';
 import { convertPlanToRecords } from './builders';
 import { createMemoryServices, createTestClock, TEST_TIME } from './memoryServices';
@@ -58,6 +58,7 @@ export async function createStoreDevice(plan) {
     }),
 
     restartApp() {
+      store.dispatch(suspendSession());
       store = createStore(services);
       return runThunk(restoreSession());
     },

@@ -79,6 +79,18 @@ describe('a stored value of the wrong shape', () => {
     expect(device.runSelector(selectHasPulled)).toBe(true);
   });
 
+  it.each(['record:profile:profile', 'record:document:will'])(
+    'requires a pull at every launch when it is %s, which a blank one would replace',
+    async (name) => {
+      device.server.isReachable = false;
+      await restartWithStoredValue(USER_PREFIX + name, '{');
+
+      await device.restartApp();
+
+      expect(device.runSelector(selectHasPulled)).toBe(false);
+    },
+  );
+
   it('is ignored when it is the theme', async () => {
     await restartWithStoredValue('heirwell:v1:device:themePreference', 'null');
 

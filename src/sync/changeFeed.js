@@ -1,4 +1,6 @@
 const STORAGE_NAME = 'revision';
+// Without one of these, the app would offer a blank record whose save replaces the server's.
+const FIXED_ID_RECORD_NAME = /^record:(profile|document):/;
 
 /** Pulls the server's changes after a stored revision cursor. */
 export function createChangeFeed({ api, recordStore, userStorage, storedValues }) {
@@ -27,6 +29,7 @@ export function deleteCursor(userStorage) {
 
 async function persistRepair(userStorage, { hasCursor, corruptNames }) {
   if (hasCursor) await userStorage.writeValue(STORAGE_NAME, 0);
+  else await deleteCursor(userStorage);
   const otherNames = corruptNames.filter((name) => name !== STORAGE_NAME);
   await Promise.all(otherNames.map(userStorage.removeValue));
 }
@@ -36,8 +39,11 @@ export async function readAndRepairStorage(userStorage) {
   const { values, corruptNames } = await userStorage.readAll();
   if (corruptNames.length === 0) return { storedValues: values, wasRepaired: false };
 
-  const hasCursor = values.has(STORAGE_NAME) || corruptNames.includes(STORAGE_NAME);
+  // A cursor of 0 pulls everything in the background. No cursor makes the app wait for that pull.
+  const hadCursor = values.has(STORAGE_NAME) || corruptNames.includes(STORAGE_NAME);
+  const hasCursor = hadCursor && !corruptNames.some((name) => FIXED_ID_RECORD_NAME.test(name));
   if (hasCursor) values.set(STORAGE_NAME, 0);
+  else values.delete(STORAGE_NAME);
   // If storage is full, the corrupt values stay and the next launch repeats the repair.
   await Promise.allSettled([persistRepair(userStorage, { hasCursor, corruptNames })]);
   return { storedValues: values, wasRepaired: true };

@@ -99,6 +99,7 @@ module.exports = defineConfig([
   ),
   {
     files: ['App.js', 'index.js', 'src/**'],
+    ignores: TEST_FILES,
     rules: {
       // Device logs are readable by other tools, and records hold financial fields.
       'no-console': 'error',

@@ -25,11 +25,20 @@ const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${window.location.host
 
 const clock = { getTime: () => Date.now() };
 
-// Opening /?billing=production shows the Paywall as a release does.
+const sandboxBilling = createFakeBilling({ asyncStorage: AsyncStorage, clock }, () =>
+  chooseOutcome(SANDBOX_PROMPT),
+);
+
+// /?billing=production shows the Paywall of a release, and /?billing=unreachable a store outage.
+const billingsByMode = {
+  production: productionBilling,
+  unreachable: {
+    ...sandboxBilling,
+    getProducts: () => Promise.reject(new Error('getProducts failed: billing=unreachable')),
+  },
+};
 const billing =
-  new URLSearchParams(window.location.search).get('billing') === 'production'
-    ? productionBilling
-    : createFakeBilling({ asyncStorage: AsyncStorage, clock }, () => chooseOutcome(SANDBOX_PROMPT));
+  billingsByMode[new URLSearchParams(window.location.search).get('billing')] ?? sandboxBilling;
 
 function ignoreCall() {}
 

@@ -20,7 +20,7 @@ test('a locked power opens its wizard only after a granted purchase', async ({ p
   await openLockedPoa(page);
   await expectAccessible(page);
 
-  await pressButton(page, 'See a sample Financial Power of Attorney');
+  await pressButton(page, /^Financial.*See a sample/);
   await expect(getPdfViewer(page)).toContainText('Alex Sample');
   await expectAccessible(page);
   await pressButton(page, 'Go back');

@@ -10,7 +10,7 @@ test('paywall', async ({ page, captureScreen }) => {
   await pressButton(page, /^Financial/);
   await captureScreen('paywall-locked');
 
-  await pressButton(page, 'See a sample Estate Plan');
+  await pressButton(page, /^Estate Plan.*See a sample/);
   await waitForPdf(page);
   await captureScreen('paywall-sample');
   await pressButton(page, 'Go back');
@@ -32,9 +32,8 @@ test('paywall after expiry, with an official form', async ({ page, captureScreen
   await pressButton(page, /^Financial/);
   await captureScreen('paywall-expired');
   await page
-    .getByText('Who handles your money')
-    .last()
-    .evaluate((text) => text.parentNode.scrollIntoView());
+    .getByRole('link', { name: 'Open the free official text' })
+    .evaluate((link) => link.scrollIntoView());
   await captureScreen('paywall-official-form');
 });
 
@@ -44,10 +43,15 @@ test('paywall outside the states', async ({ page, captureScreen }) => {
   await captureScreen('paywall-other-region');
 });
 
-test('paywall without a store', async ({ page, captureScreen }) => {
-  await openDocumentsTab(page, buildPlan());
-  await page.goto('/?billing=production');
-  await openTab(page, 'Documents');
-  await pressButton(page, /^Financial/);
-  await captureScreen('paywall-unavailable');
-});
+for (const [billingMode, screenName] of [
+  ['production', 'paywall-unavailable'],
+  ['unreachable', 'paywall-store-unreachable'],
+]) {
+  test(`paywall with billing=${billingMode}`, async ({ page, captureScreen }) => {
+    await openDocumentsTab(page, buildPlan());
+    await page.goto(`/?billing=${billingMode}`);
+    await openTab(page, 'Documents');
+    await pressButton(page, /^Financial/);
+    await captureScreen(screenName);
+  });
+}

@@ -32,7 +32,7 @@ export function useOpenWizard() {
     store.dispatch(checkEntitlementExpiry());
     const state = store.getState();
     if (!selectIsDocumentAvailable(state, type)) showUnavailableDialog();
-    else if (selectIsDocumentLocked(state, type)) navigation.navigate('Paywall', { type });
+    else if (selectIsDocumentLocked(state, type)) navigation.navigate('Paywall', { type, stepId });
     else navigation.navigate('Wizard', { type, stepId });
   };
 }

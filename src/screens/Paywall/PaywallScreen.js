@@ -12,38 +12,32 @@ import { REVIEW_STEP_ID } from '../../documents/questions';
 import { selectEntitlementStatus } from '../../redux/billingSlice';
 import { selectDocument } from '../../redux/documentSelectors';
 import { selectProfile } from '../../redux/recordSelectors';
-import { OfferCard } from './OfferCard';
+import { OfferList } from './OfferList';
 import { PaywallHero } from './PaywallHero';
 import { PurchaseFooter } from './PurchaseFooter';
 
-/** With a `type`, it continues to that document's wizard, at `stepId`, once it is unlocked. */
+/** Continues to the wizard of `type`, at `stepId`, once it is unlocked. */
 export function PaywallScreen({ navigation, route }) {
   const { t } = useTranslation('paywall');
-  const { type, stepId } = route.params ?? {};
+  const { type, stepId } = route.params;
   const isFocused = useIsFocused();
   const { region } = useSelector(selectProfile);
   const entitlementStatus = useSelector(selectEntitlementStatus);
   const hasAnswers = useSelector((state) => Boolean(selectDocument(state, type)));
   const isUnlocked = entitlementStatus === 'active';
-  const offeredTypes = type ? [...new Set([type, ...PAID_DOCUMENT_TYPES])] : PAID_DOCUMENT_TYPES;
+  const offeredTypes = [...new Set([type, ...PAID_DOCUMENT_TYPES])];
 
   // popTo replaces this screen when no wizard is below it.
   useEffect(() => {
-    if (isUnlocked && isFocused && type) navigation.popTo('Wizard', { type, stepId });
+    if (isUnlocked && isFocused) navigation.popTo('Wizard', { type, stepId });
   }, [isUnlocked, isFocused, navigation, type, stepId]);
 
-  const footer = isUnlocked ? (
-    <Button label={t('common:done')} onPress={() => navigation.goBack()} />
-  ) : (
-    <PurchaseFooter />
-  );
-
   return (
-    <Screen header={<StackHeader isDismissible title={t('title')} />} footer={footer}>
+    <Screen header={<StackHeader isDismissible title={t('title')} />} footer={<PurchaseFooter />}>
       {entitlementStatus === 'expired' && (
         <Notice icon="time" title={t('expired.title')} message={t('expired.message')} />
       )}
-      <PaywallHero region={region} isUnlocked={isUnlocked}>
+      <PaywallHero region={region}>
         {hasAnswers && (
           <Button
             variant="hero"
@@ -54,9 +48,7 @@ export function PaywallScreen({ navigation, route }) {
           />
         )}
       </PaywallHero>
-      {offeredTypes.map((offeredType) => (
-        <OfferCard key={offeredType} type={offeredType} region={region} />
-      ))}
+      <OfferList types={offeredTypes} region={region} />
       <SelfHelpFootnote />
     </Screen>
   );

@@ -4,11 +4,11 @@ import { Linking } from 'react-native';
 import familyPlan from '../../../dev/plans/family-colorado.json';
 import { buildPlan, buildProfile } from '../../../test/builders';
 import { markGenerated } from '../../../test/generatedPlans';
+import { updateDocument } from '../../../test/planEdits';
 import {
   createTestContext,
   flushUpdates,
   launchApp,
-  navigateTo,
   openTab,
   pressButton,
   pressControl,
@@ -111,7 +111,7 @@ it('keeps a saved draft readable without an entitlement', async () => {
 it("renders a sample for the planner's state", async () => {
   const { services } = await openFinancialPoa();
 
-  await pressButton('See a sample Financial Power of Attorney');
+  await pressButton('Financial Power of Attorney');
 
   expect(screen.getByLabelText('Pages of Financial Power of Attorney')).toBeOnTheScreen();
   expect(services.print.printedHtml.join('')).toMatch(/Alex Sample.*Colorado/s);
@@ -157,11 +157,12 @@ it('shows the price on Retry after the store was unreachable', async () => {
   expect(screen.getByRole('button', { name: 'Unlock for $39.99' })).toBeEnabled();
 });
 
-it('confirms a purchase in place when no document was requested', async () => {
-  await launchApp(await createTestContext());
-  await navigateTo('Paywall');
+it('continues to Review after a purchase that Edit answers led to', async () => {
+  const plan = updateDocument(familyPlan, 'poa_financial', { currentStepId: 'agent' });
+  await openFinancialPoa({ plan: markGenerated(plan, 'poa_financial') });
+  await pressButton('Edit answers');
 
   await pressUnlock();
 
-  expect(screen.getByText('Everything is unlocked')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Here’s what it says' })).toBeOnTheScreen();
 });

@@ -6,7 +6,7 @@ import { Screen } from '../Screen';
 import { Button, Notice } from '../ui';
 
 /** The frame of an `editor` from useRecordEditor. `summary` is pinned above Save. */
-export function RecordEditorScreen({ editor, title, trailing, summary, deleteLabel, children }) {
+export function RecordEditorScreen({ editor, summary, deleteLabel, children, ...headerProps }) {
   const { t } = useTranslation('records');
   const { record, remoteChange, isBusy } = editor;
   const remoteChangeTitle = remoteChange && t(`remoteChange.${remoteChange}.title`);
@@ -24,7 +24,7 @@ export function RecordEditorScreen({ editor, title, trailing, summary, deleteLab
   );
 
   return (
-    <Screen header={<StackHeader title={title} trailing={trailing} />} footer={footer}>
+    <Screen header={<StackHeader {...headerProps} />} footer={footer}>
       {remoteChange && (
         <Notice
           icon="sync"

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { OutdatedNotice } from '../../components/OutdatedNotice';
-import { Badge, Card, Icon, IconTile, Text, Touchable } from '../../components/ui';
+import { Badge, Card, Icon, IconTile, Text, Touchable, useIsTextLarge } from '../../components/ui';
 import { DOCUMENT_TYPE_ICONS } from '../../constants/icons';
 import { PAID_DOCUMENT_TYPES } from '../../constants/records';
 import { SPACING } from '../../constants/theme';
@@ -66,6 +66,7 @@ export function DocumentCard({ type }) {
   const status = useSelector((state) => selectDisplayStatus(state, type));
   const title = t(`common:documentType.${type}`);
   const subtitle = useSubtitle(type, status);
+  const isTextLarge = useIsTextLarge();
   const badges = useBadges(type, status);
 
   return (
@@ -75,7 +76,7 @@ export function DocumentCard({ type }) {
         onPress={() => openDocument(type)}
         style={styles.summary}
       >
-        <IconTile icon={DOCUMENT_TYPE_ICONS[type]} tone={STATUS_TONES[status]} />
+        {!isTextLarge && <IconTile icon={DOCUMENT_TYPE_ICONS[type]} tone={STATUS_TONES[status]} />}
         <View style={styles.details}>
           <View style={styles.titleRow}>
             <View style={layout.fill}>

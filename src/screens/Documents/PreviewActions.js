@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Icon, showToast, Text, Touchable } from '../../components/ui';
@@ -22,12 +22,27 @@ const FILE_ACTIONS = [
   { name: 'print', icon: 'print-outline', createThunk: printFile },
 ];
 
+// In points at normal text size. Below it, "Download" does not fit in a quarter of the row.
+const MIN_SCALED_WIDTH_FOR_ONE_ROW = 315;
+
 function ActionButton({ icon, label, ...props }) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isHalfWidth =
+    width / Math.min(fontScale, MAX_PINNED_FONT_SCALE) < MIN_SCALED_WIDTH_FOR_ONE_ROW;
   return (
-    <Touchable aria-label={label} style={[layout.center, styles.action]} {...props}>
+    <Touchable
+      aria-label={label}
+      style={[styles.action, isHalfWidth && styles.halfWidth]}
+      {...props}
+    >
       <Icon name={icon} size={22} color="accent" />
-      <Text variant="badge" color="accent" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+      <Text
+        variant="badge"
+        color="accent"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        style={layout.centerText}
+      >
         {label}
       </Text>
     </Touchable>
@@ -93,7 +108,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   action: {
     flexGrow: 1,
-    minWidth: '18%',
+    flexBasis: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
     gap: 2,
     paddingHorizontal: 2,
     paddingVertical: SPACING.sm,
@@ -102,4 +119,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.accentBorder,
     backgroundColor: colors.accentTint,
   },
+  halfWidth: { flexBasis: '40%', flexDirection: 'row', gap: SPACING.xs },
 }));

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
 
 import { FormField } from '../../components/FormField';
-import { StackHeader } from '../../components/Header';
-import { Screen } from '../../components/Screen';
-import { Button, Card, DateField, TextField, useDialog } from '../../components/ui';
+import { RecordEditorScreen } from '../../components/records';
+import { Card, DateField, TextField, useDialog } from '../../components/ui';
 import { useRecordEditor } from '../../hooks/useRecordEditor';
 import { getSigningDateRange, signedCopySchema } from '../../lib/signedCopyForm';
 import { selectCurrentDate } from '../../redux/deviceSlice';
@@ -52,11 +51,11 @@ export function SignedCopyEditScreen({ route }) {
   });
 
   return (
-    <Screen
-      header={<StackHeader title={t('form.title')} subtitle={t(`common:documentType.${type}`)} />}
-      footer={
-        <Button label={t('common:save')} disabled={editor.isBusy} onPress={editor.submitForm} />
-      }
+    <RecordEditorScreen
+      editor={editor}
+      title={t('form.title')}
+      subtitle={t(`common:documentType.${type}`)}
+      deleteLabel={t('form.remove')}
     >
       <Card style={layout.formStack}>
         <FormField
@@ -76,15 +75,6 @@ export function SignedCopyEditScreen({ route }) {
           multiline
         />
       </Card>
-      {editor.record && (
-        <Button
-          variant="dangerTinted"
-          icon="trash-outline"
-          label={t('form.remove')}
-          disabled={editor.isBusy}
-          onPress={editor.deleteRecord}
-        />
-      )}
-    </Screen>
+    </RecordEditorScreen>
   );
 }

@@ -123,6 +123,9 @@ test('80-character names', async ({ page, captureScreen }) => {
     assets: [
       buildAsset({ name: LONG_ASSET_NAME, estValue: '999999999999.99' }, { ana: '100.00' }),
       buildAsset({ id: 'lisbon', name: 'Flat in Lisbon', estValue: '310000.00', currency: 'EUR' }),
+      ...['GBP', 'CAD', 'MXN'].map((currency) =>
+        buildAsset({ id: `savings-${currency}`, name: 'Savings', estValue: '48000.00', currency }),
+      ),
     ],
   });
   await openPlanTab(page, 'Beneficiaries', plan);

@@ -140,6 +140,17 @@ test('review states', async ({ page, captureScreen }) => {
   await captureScreen('wizard-review-failed');
 });
 
+test('an unfinished change and namesakes', async ({ page, captureScreen }) => {
+  const plan = updatePerson(familyPlan, 'leo', { fullName: 'Mia Moreno', dob: '2017-12-01' });
+  await openStep(page, plan, 'will', 'review');
+  await pressButton(page, /^Valley Food Bank gets/);
+  await fillField(page, 'Amount for Valley Food Bank', '1.250');
+  await pressButton(page, 'Back');
+  await captureScreen('wizard-review-unfinished');
+  await pressButton(page, /^Two people are named/);
+  await captureScreen('wizard-namesake');
+});
+
 test('long names, offline', async ({ page, captureScreen }) => {
   const plan = updateAsset(updatePerson(familyPlan, 'david', { fullName: LONG_NAME }), 'car', {
     name: LONG_NAME,

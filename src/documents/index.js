@@ -29,6 +29,7 @@ export {
   isMarried,
   listLivingChildren,
   listMinorChildren,
+  sortByRelationship,
 } from './shared/people';
 export { calculateDistribution } from './will/distribution';
 export {

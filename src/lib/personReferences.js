@@ -2,8 +2,11 @@
 
 const WILL_GIFT_FIELDS = ['cashGifts', 'residuaryShares', 'contingentShares'];
 
+// A will omits these roles once every child is an adult, although their answers remain.
+const GUARDIAN_ROLES = ['guardian', 'alternateGuardian'];
+
 const ROLES_BY_DOCUMENT_TYPE = {
-  will: ['executor', 'alternateExecutor', 'guardian', 'alternateGuardian'],
+  will: ['executor', 'alternateExecutor', ...GUARDIAN_ROLES],
   poa_financial: ['agent', 'alternateAgent'],
   poa_healthcare: ['agent', 'alternateAgent'],
 };
@@ -32,10 +35,11 @@ export function removeWillGifts(willAnswers, beneficiaryId) {
 }
 
 /** Returns `[{documentType, role}]` for each role to which `documents` appoint the person. */
-export function listRoles(documents, beneficiaryId) {
+export function listRoles(documents, beneficiaryId, hasMinorChildren) {
   return Object.entries(ROLES_BY_DOCUMENT_TYPE).flatMap(([documentType, roles]) => {
     const answers = documents.find((document) => document.type === documentType)?.answers;
     return roles
+      .filter((role) => hasMinorChildren || !GUARDIAN_ROLES.includes(role))
       .filter((role) => answers?.[`${role}Id`] === beneficiaryId)
       .map((role) => ({ documentType, role }));
   });

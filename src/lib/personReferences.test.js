@@ -36,3 +36,15 @@ it("lists the will's roles before those of a power of attorney", () => {
     { documentType: 'poa_healthcare', role: 'alternateAgent' },
   ]);
 });
+
+it.each([
+  [true, [{ documentType: 'will', role: 'guardian' }]],
+  [false, []],
+])(
+  'lists a guardian only for minor children (hasMinorChildren=%s)',
+  (hasMinorChildren, expected) => {
+    const documents = [{ type: 'will', answers: { guardianId: 'ana' } }];
+
+    expect(listRoles(documents, 'ana', hasMinorChildren)).toEqual(expected);
+  },
+);

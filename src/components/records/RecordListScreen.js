@@ -1,6 +1,5 @@
-import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useRef, useState } from 'react';
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,13 +7,18 @@ import { MAX_RECORD_COUNTS } from '../../constants/limits';
 import { SPACING } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { filterByQuery } from '../../lib/search';
-import { layout } from '../../styles/layout';
 import { TabHeader } from '../Header';
 import { Screen } from '../Screen';
-import { Button, IconButton, IconTile, SearchField, showToast, StateCard } from '../ui';
+import {
+  Button,
+  IconButton,
+  IconTile,
+  SearchField,
+  showToast,
+  StateCard,
+  VirtualList,
+} from '../ui';
 
-// FlashList would otherwise anchor the visible row, and hide the matches of a search above it.
-const NO_SCROLL_ANCHOR = { disabled: true };
 // The scroll waits until the editor has uncovered the list, so that the planner sees it.
 const SCREEN_TRANSITION_MS = 350;
 
@@ -42,6 +46,7 @@ export function RecordListScreen({
   type,
   title,
   subtitle,
+  listHeader,
   records,
   renderItem,
   getSearchText,
@@ -52,27 +57,29 @@ export function RecordListScreen({
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const listRef = useRef(null);
-  const countBeforeAddRef = useRef(Infinity);
+  const idsBeforeAddRef = useRef(null);
+  const isFocused = useIsFocused();
   const recordCount = records.length;
   useScrollToTop(listRef);
 
-  // A new record is the last row, which can be off screen when its editor closes.
-  useFocusEffect(
-    useCallback(() => {
-      const hasNewRecord = recordCount > countBeforeAddRef.current;
-      countBeforeAddRef.current = Infinity;
-      if (!hasNewRecord) return undefined;
-      const timer = setTimeout(() => listRef.current.scrollToEnd(), SCREEN_TRANSITION_MS);
-      return () => clearTimeout(timer);
-    }, [recordCount]),
-  );
+  // A new record's row can be off screen when its editor closes.
+  const scrollToNewRecord = useEffectEvent(() => {
+    const index = records.findIndex(({ id }) => !idsBeforeAddRef.current.has(id));
+    idsBeforeAddRef.current = null;
+    if (index >= 0) listRef.current.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+  });
+  useEffect(() => {
+    if (!isFocused || !idsBeforeAddRef.current) return undefined;
+    const timer = setTimeout(() => scrollToNewRecord(), SCREEN_TRANSITION_MS);
+    return () => clearTimeout(timer);
+  }, [isFocused]);
 
   function handleAdd() {
     if (recordCount >= MAX_RECORD_COUNTS[type]) {
       showToast(t(`errors:${type}_limit_reached`), 'error');
       return;
     }
-    countBeforeAddRef.current = recordCount;
+    idsBeforeAddRef.current = new Set(records.map(getRecordId));
     setQuery('');
     onAdd();
   }
@@ -95,16 +102,13 @@ export function RecordListScreen({
   return (
     <Screen header={header} isScrollable={false}>
       <SearchField value={query} onChange={setQuery} style={styles.search} />
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={filterByQuery(records, query, getSearchText)}
         renderItem={renderItem}
         keyExtractor={getRecordId}
+        ListHeaderComponent={query ? null : listHeader}
         ListEmptyComponent={<NoMatchCard query={query} onClear={() => setQuery('')} />}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={layout.scrollContent}
       />
     </Screen>
   );

@@ -4,7 +4,7 @@ import { formatPercent } from '../../lib/allocations';
 import { optionalAmountSchema } from '../../lib/fieldSchemas';
 import { memoizeByReference } from '../../lib/memoize';
 import { formatAmountInput } from '../../lib/money';
-import { isMinor } from '../shared/people';
+import { isMinor, sortByRelationship } from '../shared/people';
 import {
   canBequeathAsset,
   getPetCare,
@@ -125,7 +125,7 @@ export const petsStep = {
       name: 'caretakerId',
       isOptional: true,
       listOptions: ({ plan, currentDate }) =>
-        plan.beneficiaries
+        sortByRelationship(plan.beneficiaries)
           .filter((person) => !person.isDeceased && !isMinor(person, plan, currentDate))
           .map((person) => ({ value: person.id, person })),
       getStoredId: ({ answers }) => getPetCare(answers)?.caretakerId ?? null,

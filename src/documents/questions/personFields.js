@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { RELATIONSHIPS } from '../../constants/records';
-import { canServeAsFiduciary, listLivingRelatives } from '../shared/people';
+import { canServeAsFiduciary, listLivingRelatives, sortByRelationship } from '../shared/people';
 
 /** The form value of the answer "no one". An unanswered person field holds null. */
 export const NO_PERSON = '';
@@ -36,13 +35,10 @@ export function createPersonField({ name, listOptions, isOptional, getStoredId, 
   };
 }
 
-/** Lists the closest relatives first. */
 function listFiduciaryOptions({ plan, answers, currentDate }, primaryName) {
-  const getRank = (person) => RELATIONSHIPS.indexOf(person.relationship);
-  return plan.beneficiaries
+  return sortByRelationship(plan.beneficiaries)
     .filter((person) => canServeAsFiduciary(person, plan, currentDate))
     .filter((person) => person.id !== answers[primaryName])
-    .sort((first, second) => getRank(first) - getRank(second))
     .map((person) => ({ value: person.id, person }));
 }
 

@@ -1,3 +1,4 @@
+import { RELATIONSHIPS } from '../../constants/records';
 import { calculateAge } from '../../lib/dates';
 import { formatList, getShortName } from '../../lib/names';
 
@@ -16,6 +17,12 @@ export function comparePeople(first, second) {
 
 export function formatShortNames(people) {
   return formatList(people.map(getShortName));
+}
+
+/** Returns a copy of `people` with the closest relatives first. */
+export function sortByRelationship(people) {
+  const getRank = (person) => RELATIONSHIPS.indexOf(person.relationship);
+  return [...people].sort((first, second) => getRank(first) - getRank(second));
 }
 
 export function getAgeOfMajority(region) {

@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { FormField } from '../../components/FormField';
@@ -11,8 +12,12 @@ import { selectAssets } from '../../redux/recordSelectors';
 import { layout } from '../../styles/layout';
 import { ValueFields } from './ValueFields';
 
+// On a narrower phone, icons would leave room for only one chip in most rows.
+const MIN_WINDOW_WIDTH_FOR_ICONS = 350;
+
 export function AssetDetailsCard({ control, assetId, onTypeChange }) {
   const { t } = useTranslation('assets');
+  const { width } = useWindowDimensions();
   const assetType = useWatch({ control, name: 'type' });
   const otherHome = useSelector(selectAssets).find(
     (asset) => asset.isPrimaryHome && asset.id !== assetId,
@@ -20,7 +25,7 @@ export function AssetDetailsCard({ control, assetId, onTypeChange }) {
   const typeOptions = ASSET_TYPES.map((value) => ({
     value,
     label: t(`common:assetType.${value}`),
-    icon: ASSET_TYPE_ICONS[value],
+    icon: width >= MIN_WINDOW_WIDTH_FOR_ICONS ? ASSET_TYPE_ICONS[value] : undefined,
   }));
 
   return (

@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormField } from '../../components/FormField';
@@ -28,6 +29,7 @@ export function AssetEditScreen({ route }) {
     requestDeletion: useAssetDeletion(),
   });
   const { control, getValues, setValue } = editor.form;
+  const hasShares = useWatch({ control, name: 'allocations', compute: (rows) => rows.length > 0 });
   const hasChosenMethodRef = useRef(false);
 
   function handleTypeChange(newType) {
@@ -48,7 +50,7 @@ export function AssetEditScreen({ route }) {
     <RecordEditorScreen
       editor={editor}
       title={assetId ? t('editTitle') : t('newTitle')}
-      summary={<ShareTotal control={control} name="allocations" />}
+      summary={hasShares && <ShareTotal control={control} name="allocations" />}
       deleteLabel={t('delete')}
     >
       <AssetDetailsCard control={control} assetId={assetId} onTypeChange={handleTypeChange} />

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ShareBar } from '../../components/ShareBar';
 import { useShareBadge } from '../../components/people';
 import { DeletableCard } from '../../components/records';
-import { Badge, IconTile, Text } from '../../components/ui';
+import { Badge, IconTile, Text, useIsTextLarge } from '../../components/ui';
 import { ASSET_TYPE_ICONS } from '../../constants/icons';
 import { formatMoney } from '../../lib/money';
 import { layout } from '../../styles/layout';
@@ -19,6 +19,7 @@ export function AssetRow({ asset }) {
   const navigation = useNavigation();
   const requestDeletion = useAssetDeletion();
   const shareBadge = useShareBadge(asset.allocations);
+  const isTextLarge = useIsTextLarge();
   const { fontScale } = useWindowDimensions();
   const nameWidthStyle = { flexBasis: NAME_MIN_WIDTH * fontScale };
 
@@ -30,7 +31,7 @@ export function AssetRow({ asset }) {
       onDelete={() => requestDeletion(asset)}
     >
       <View style={layout.row}>
-        <IconTile icon={ASSET_TYPE_ICONS[asset.type]} />
+        {!isTextLarge && <IconTile icon={ASSET_TYPE_ICONS[asset.type]} />}
         <View style={[layout.fill, layout.wrap, styles.text]}>
           <View style={[styles.name, nameWidthStyle]}>
             <Text variant="title" numberOfLines={3}>

@@ -7,17 +7,21 @@ import { selectAssetTotals } from '../../redux/assetSelectors';
 import { selectAssets } from '../../redux/recordSelectors';
 import { AssetRow } from './AssetRow';
 import { AssetsIllustration } from './AssetsIllustration';
+import { CurrencyTotals } from './CurrencyTotals';
 
 const renderAsset = ({ item }) => <AssetRow asset={item} />;
 
 export function AssetsScreen({ navigation }) {
   const { t } = useTranslation('assets');
   const assets = useSelector(selectAssets);
-  const totals = useSelector(selectAssetTotals);
+  const totals = useSelector(selectAssetTotals).map(({ value, currency }) =>
+    formatMoney(value, currency),
+  );
   const typeNames = t('common:assetType', { returnObjects: true });
+  const hasSeveralCurrencies = totals.length > 1;
   const summary = [
     t('assetCount', { count: assets.length }),
-    ...totals.map(({ value, currency }) => formatMoney(value, currency)),
+    ...(hasSeveralCurrencies ? [t('currencyCount', { currencyCount: totals.length })] : totals),
   ].join(' · ');
 
   return (
@@ -25,6 +29,7 @@ export function AssetsScreen({ navigation }) {
       type="asset"
       title={t('common:tabs.Assets')}
       subtitle={assets.length > 0 ? summary : t('empty.subtitle')}
+      listHeader={hasSeveralCurrencies ? <CurrencyTotals totals={totals} /> : null}
       records={assets}
       renderItem={renderAsset}
       getSearchText={({ name, type, institution }) =>

@@ -44,6 +44,24 @@ describe('list', () => {
     );
   });
 
+  it('lists the closest relatives first', async () => {
+    await openBeneficiaries(familyPlan);
+
+    expect(screen.getAllByText(/Moreno|Ruiz/).map((name) => name.props.children)).toEqual([
+      'David Moreno',
+      'Leo Moreno',
+      'Mia Moreno',
+      'Carmen Ruiz',
+      'Ana Ruiz',
+    ]);
+  });
+
+  it('says that the will names someone who has only a cash gift', async () => {
+    await openBeneficiaries(familyPlan);
+
+    expect(screen.getByText('Charity · Named in your will')).toBeOnTheScreen();
+  });
+
   it('searches by relationship', async () => {
     await openBeneficiaries(familyPlan);
 
@@ -105,7 +123,16 @@ describe('editor', () => {
   });
 
   it.each([
-    ['David', ['Roth IRA', '100% · Passes outside your will', 'Everything else', 'Executor']],
+    [
+      'David',
+      [
+        'Roth IRA',
+        '100% · Passes outside your will',
+        'Everything else',
+        'Your personal representative',
+      ],
+    ],
+    ['Ana', ['Your children’s guardian', 'Backup personal representative']],
     ['Valley', ['Cash gift', '$2,500 · In your will']],
   ])('lists the shares and roles of %s', async (name, expectedTexts) => {
     await openBeneficiaries(familyPlan);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { RecordListScreen } from '../../components/records';
-import { selectBeneficiaries } from '../../redux/recordSelectors';
+import { selectSortedBeneficiaries } from '../../redux/beneficiarySelectors';
 import { BeneficiariesIllustration } from './BeneficiariesIllustration';
 import { BeneficiaryRow } from './BeneficiaryRow';
 
@@ -10,7 +10,7 @@ const renderBeneficiary = ({ item }) => <BeneficiaryRow beneficiary={item} />;
 
 export function BeneficiariesScreen({ navigation }) {
   const { t } = useTranslation('beneficiaries');
-  const beneficiaries = useSelector(selectBeneficiaries);
+  const beneficiaries = useSelector(selectSortedBeneficiaries);
   const charityCount = beneficiaries.filter((person) => person.relationship === 'charity').length;
   const personCount = beneficiaries.length - charityCount;
   const relationshipNames = t('common:relationship', { returnObjects: true });

@@ -6,8 +6,9 @@ import { PersonAvatar } from '../../components/PersonAvatar';
 import { DeletableCard } from '../../components/records';
 import { Icon, RowContent, Text } from '../../components/ui';
 import { formatPercent } from '../../lib/allocations';
+import { listWillGifts } from '../../lib/personReferences';
 import { selectAssetShares } from '../../redux/assetSelectors';
-import { selectIsExcluded } from '../../redux/beneficiarySelectors';
+import { selectIsExcluded, selectWillAnswers } from '../../redux/beneficiarySelectors';
 import { CompleteMark } from './CompleteMark';
 import { useBeneficiaryDeletion } from './useBeneficiaryDeletion';
 
@@ -16,6 +17,7 @@ const MAX_LISTED_PERCENT_COUNT = 3;
 function useShareSummary({ id, isDeceased }) {
   const { t } = useTranslation('beneficiaries');
   const isExcluded = useSelector((state) => selectIsExcluded(state, id));
+  const hasGift = useSelector((state) => listWillGifts(selectWillAnswers(state), id).length > 0);
   // Compared by value, so that saving an asset renders only the people whose shares it changes.
   const percents = useSelector(
     (state) => selectAssetShares(state, id).map((share) => share.percent),
@@ -23,7 +25,8 @@ function useShareSummary({ id, isDeceased }) {
   );
 
   if (isDeceased) return t('hasDied');
-  if (percents.length === 0) return isExcluded ? t('excluded') : t('noAssets');
+  if (percents.length === 0 && isExcluded) return t('excluded');
+  if (percents.length === 0) return hasGift ? t('inWill') : t('noAssets');
   return t('assetShares', {
     count: percents.length,
     context: percents.length > MAX_LISTED_PERCENT_COUNT ? 'truncated' : undefined,

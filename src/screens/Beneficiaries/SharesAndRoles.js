@@ -6,10 +6,12 @@ import { useSelector } from 'react-redux';
 import { Card, ListItem, Text } from '../../components/ui';
 import { ASSET_TYPE_ICONS, DOCUMENT_TYPE_ICONS } from '../../constants/icons';
 import { SPACING } from '../../constants/theme';
+import { getDocumentOffer, getWillTerms } from '../../documents';
 import { formatPercent } from '../../lib/allocations';
 import { formatMoney } from '../../lib/money';
 import { getShortName } from '../../lib/names';
 import { selectPersonReferences } from '../../redux/beneficiarySelectors';
+import { selectProfile } from '../../redux/recordSelectors';
 
 const GIFT_ICONS = {
   cashGifts: 'gift',
@@ -49,6 +51,21 @@ function GiftItem({ field, amount, percent }) {
   );
 }
 
+function RoleItem({ documentType, role }) {
+  const { t } = useTranslation('beneficiaries');
+  const { region } = useSelector(selectProfile);
+  const { executor, guardian } = getWillTerms(region);
+  const agent = getDocumentOffer(documentType, region).agentTitle ?? t('defaultAgentTitle');
+  return (
+    <ListItem
+      icon={DOCUMENT_TYPE_ICONS[documentType]}
+      tone="success"
+      title={t(`roles.${role}`, { executor, guardian, agent })}
+      subtitle={t(`common:documentType.${documentType}`)}
+    />
+  );
+}
+
 export function SharesAndRoles({ beneficiary }) {
   const { t } = useTranslation('beneficiaries');
   const { assetShares, gifts, roles, isExcluded } = useSelector((state) =>
@@ -79,13 +96,7 @@ export function SharesAndRoles({ beneficiary }) {
         <GiftItem key={index} {...gift} />
       ))}
       {roles.map(({ documentType, role }) => (
-        <ListItem
-          key={`${documentType}:${role}`}
-          icon={DOCUMENT_TYPE_ICONS[documentType]}
-          tone="success"
-          title={t(`roles.${role}`)}
-          subtitle={t(`common:documentType.${documentType}`)}
-        />
+        <RoleItem key={`${documentType}:${role}`} documentType={documentType} role={role} />
       ))}
     </Card>
   );

@@ -57,6 +57,10 @@ export function ReviewStep({ context, position, onMove }) {
     return generationError && getErrorMessage(generationError);
   }
 
+  const notices = findings.map((finding, index) => (
+    <FindingNotice key={index} finding={finding} type={type} onFixStep={changeStep} />
+  ));
+
   return (
     <WizardFrame
       context={context}
@@ -71,9 +75,7 @@ export function ReviewStep({ context, position, onMove }) {
       }}
     >
       <ScreenIntro title={t('review.title')} />
-      {findings.map((finding, index) => (
-        <FindingNotice key={index} finding={finding} type={type} onFixStep={changeStep} />
-      ))}
+      {notices.slice(0, draftCount)}
       {draftCount > 0 && (
         <Button
           variant="outlined"
@@ -83,6 +85,7 @@ export function ReviewStep({ context, position, onMove }) {
           onPress={discardDrafts}
         />
       )}
+      {notices.slice(draftCount)}
       <FormGuideNotice context={context} />
       <OutcomeList context={context} onChangeStep={changeStep} />
       <SelfHelpFootnote />

@@ -8,7 +8,7 @@ from sqlalchemy import delete, insert, literal, select, update
 from heirwell.auth.models import User
 from heirwell.clock import get_current_time
 from heirwell.database import db
-from heirwell.monitoring.models import Monitor
+from heirwell.monitoring.models import Link, Monitor
 from heirwell.monitoring.state_machine import (
     RUNNING_STATES,
     Event,
@@ -48,12 +48,15 @@ def advance_revisions() -> None:
 def restart_monitors() -> None:
     """Start a new interval for every running monitor, whose latest check-in may have been lost."""
     now = get_services().clock()
-    query = SELECT_MONITORS.where(Monitor.state.in_(RUNNING_STATES)).with_for_update()
+    is_running = Monitor.state.in_(RUNNING_STATES)
+    query = SELECT_MONITORS.where(is_running).with_for_update()
     for rows in db.session.execute(query.execution_options(yield_per=BATCH_SIZE)).partitions():
         monitors = [MonitorSnapshot(*row) for row in rows]
         transitions = [compute_transition(item, Event.RESTORE_BACKUP, now) for item in monitors]
         save_monitors([transition.monitor for transition in transitions])
     db.session.execute(delete(OutboxMessage).where(OutboxMessage.kind.in_(ROUND_MESSAGE_KINDS)))
+    # The page of a void link would tell a verifier that the planner has been heard from.
+    db.session.execute(delete(Link).where(Link.user_id == Monitor.user_id, is_running))
 
 
 def suspend_unsent_notices() -> Sequence[UUID]:

@@ -29,8 +29,11 @@ const singleLouisiana = updateProfile(
   { region: 'LA' },
 );
 
-/** Returns every option of a choice, and an empty and a filled input for any other field. */
-function listInputs(field, context) {
+/**
+ * Returns every option of a choice, and an empty and a filled input for most other fields. Free
+ * text selects no later step, so it alternates by `branchIndex` instead of doubling the branches.
+ */
+function listInputs(field, context, branchIndex) {
   const optionValues = field.listOptions?.(context).map((option) => option.value) ?? [];
   const beneficiaryId = context.plan.beneficiaries.findLast((person) => !person.isDeceased).id;
   return {
@@ -43,16 +46,19 @@ function listInputs(field, context) {
     family: [null],
     person: [null, ...optionValues.slice(0, 1), ...(field.isOptional ? [NO_PERSON] : [])],
     shares: [[{ beneficiaryId, percent: '60' }], [{ beneficiaryId, percent: '100' }]],
-    text: ['', 'Call Ana first.'],
+    text: [branchIndex % 2 === 0 ? '' : 'Call Ana first.'],
   }[field.kind];
 }
 
-function listValueCombinations(wizard) {
+function listValueCombinations(wizard, branchIndex) {
   return getCurrentStep(wizard).fields.reduce(
     (combinations, field) =>
       combinations.flatMap((values) =>
         (field.isVisible?.(values, wizard.context) ?? true)
-          ? listInputs(field, wizard.context).map((input) => ({ ...values, [field.name]: input }))
+          ? listInputs(field, wizard.context, branchIndex).map((input) => ({
+              ...values,
+              [field.name]: input,
+            }))
           : [values],
       ),
     [{}],
@@ -60,14 +66,14 @@ function listValueCombinations(wizard) {
 }
 
 /** Yields the state at the end of each branch: Review, or a step whose input Next refuses. */
-function* followBranches(wizard) {
+function* followBranches(wizard, branchIndex = 0) {
   if (wizard.position.stepId === REVIEW_STEP_ID) {
     yield wizard;
     return;
   }
-  for (const values of listValueCombinations(wizard)) {
+  for (const [index, values] of listValueCombinations(wizard, branchIndex).entries()) {
     if (getErrorKey(wizard, values)) yield autosaveStep(wizard, values);
-    else yield* followBranches(submitStep(wizard, values));
+    else yield* followBranches(submitStep(wizard, values), branchIndex + index);
   }
 }
 

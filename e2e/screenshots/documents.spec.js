@@ -3,6 +3,7 @@ import { buildPlan, buildProfile } from '../../test/builders';
 import { markGenerated, markSigned } from '../../test/generatedPlans';
 import { updateAsset, updateDocument, updatePerson, updateProfile } from '../../test/planEdits';
 import { getPdfViewer, openDocumentsTab, waitForPdf } from '../support/documents';
+import { scrollToHeading } from '../support/scrolling';
 import { expect, fillField, pressButton } from '../support/test';
 import { test } from './capture';
 
@@ -10,12 +11,6 @@ const LONG_NAME =
   'Maximiliana Alexandrovna Featherstonehaugh-Cholmondeley de la Santísima Trinidad';
 
 const readyPlan = markGenerated(familyPlan, 'will');
-
-function scrollToHeading(page, name) {
-  return page
-    .getByRole('heading', { name })
-    .evaluate((heading) => heading.parentNode.scrollIntoView());
-}
 
 test('documents list', async ({ page, captureScreen }) => {
   await openDocumentsTab(page, buildPlan());

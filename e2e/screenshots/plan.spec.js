@@ -2,6 +2,7 @@ import familyPlan from '../../dev/plans/family-colorado.json';
 import { buildAsset, buildBeneficiary, buildPlan } from '../../test/builders';
 import { createAccount, openSignedInApp } from '../support/accounts';
 import { getRow, swipeRow } from '../support/rows';
+import { scrollToHeading } from '../support/scrolling';
 import { fillField, openTab, pressButton } from '../support/test';
 import { test } from './capture';
 
@@ -17,13 +18,6 @@ async function openPlanTab(page, tabName, plan) {
   return account;
 }
 
-function scrollToHeading(page, name) {
-  return page.getByRole('heading', { name }).evaluate((heading) => {
-    heading.style.scrollMarginTop = '32px';
-    heading.scrollIntoView();
-  });
-}
-
 /** Keeps the check mark and the toast on screen for longer than a capture takes. */
 function suspendLongTimers(page) {
   return page.evaluate(() => {
@@ -37,6 +31,9 @@ test('new asset', async ({ page, captureScreen }) => {
   await captureScreen('assets-empty');
   await pressButton(page, 'Add asset');
   await captureScreen('asset-new');
+  await pressButton(page, /^Currency/);
+  await captureScreen('asset-currency');
+  await pressButton(page, 'Close');
   await fillField(page, 'Estimated value', '1.250');
   await pressButton(page, 'Save');
   await captureScreen('asset-invalid');

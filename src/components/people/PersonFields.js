@@ -63,9 +63,9 @@ export function PhoneField(props) {
   );
 }
 
-export function RelationshipField({ relationships = RELATIONSHIPS, ...props }) {
+export function RelationshipField(props) {
   const { t } = useTranslation('people');
-  const options = relationships.map((value) => ({
+  const options = RELATIONSHIPS.map((value) => ({
     value,
     label: t(`common:relationship.${value}`),
   }));

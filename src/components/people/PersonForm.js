@@ -9,7 +9,7 @@ import {
 } from './PersonFields';
 
 /** The content of a sheet for `form`, from usePersonForm. */
-export function PersonForm({ form, isRelationshipPreset, relationships, canMarkDeceased }) {
+export function PersonForm({ form, isRelationshipPreset, canMarkDeceased }) {
   const { control } = form;
   const relationship = useWatch({ control, name: 'relationship' });
   const isChild = isChildOrStepchild({ relationship });
@@ -24,9 +24,7 @@ export function PersonForm({ form, isRelationshipPreset, relationships, canMarkD
         returnKeyType="done"
         onSubmitEditing={isNameOnlyField ? form.submitForm : undefined}
       />
-      {!isRelationshipPreset && (
-        <RelationshipField control={control} relationships={relationships} />
-      )}
+      {!isRelationshipPreset && <RelationshipField control={control} />}
       {isChild && <PersonBirthDateField control={control} relationship={relationship} />}
       {isChild && canMarkDeceased && <DeceasedField control={control} />}
     </>

@@ -7,13 +7,12 @@ import { PersonForm } from './PersonForm';
 import { usePersonForm } from './usePersonForm';
 
 /**
- * Edits `person`, or adds someone without contact details. A preset `relationship` is not asked;
- * `relationships` limits the choices. The caller unmounts it in `onSaved(id)` and in `onClose`.
+ * Edits `person`, or adds someone without contact details. A preset `relationship` is not asked.
+ * The caller unmounts it in `onSaved(id)` and in `onClose`.
  */
 export function PersonSheet({
   person,
   relationship,
-  relationships,
   canMarkDeceased,
   title,
   onSaved,
@@ -35,7 +34,6 @@ export function PersonSheet({
       <PersonForm
         form={form}
         isRelationshipPreset={Boolean(relationship)}
-        relationships={relationships}
         canMarkDeceased={canMarkDeceased}
       />
       {children}

@@ -15,32 +15,26 @@ export function Notice({
   title,
   message,
   actionLabel,
-  maxFontSizeMultiplier,
   ...props
 }) {
   const tintStyles = useTintStyles();
   const isTextLarge = useIsTextLarge();
   const Container = props.onPress ? Touchable : View;
-  const textProps = { maxFontSizeMultiplier };
 
   return (
     <Container style={[layout.row, styles.notice, tintStyles[tone]]} {...props}>
       {!isTextLarge && <Icon name={icon} size={22} color={tone} />}
       <View style={[layout.fill, layout.wrap]}>
         <View style={[styles.text, isTextLarge && layout.fullRow]}>
-          {title ? (
-            <Text variant="title" {...textProps}>
-              {title}
-            </Text>
-          ) : null}
+          {title ? <Text variant="title">{title}</Text> : null}
           {message ? (
-            <Text variant="secondary" color={title ? 'secondaryText' : 'text'} {...textProps}>
+            <Text variant="secondary" color={title ? 'secondaryText' : 'text'}>
               {message}
             </Text>
           ) : null}
         </View>
         {actionLabel ? (
-          <Text variant="label" color={tone} {...textProps}>
+          <Text variant="label" color={tone}>
             {actionLabel}
           </Text>
         ) : null}

@@ -22,7 +22,8 @@ export function formatShares({ namesById }, shares) {
   return shares
     .filter((share) => namesById.has(share.beneficiaryId))
     .map(
-      ({ beneficiaryId, percent }) => `${namesById.get(beneficiaryId)} ${formatPercent(percent)}`,
+      ({ beneficiaryId, percent }) =>
+        `${namesById.get(beneficiaryId)}\u00a0${formatPercent(percent)}`,
     )
     .join(', ');
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Button, Notice, Sheet, Text } from '../../components/ui';
-import { MAX_PINNED_FONT_SCALE } from '../../constants/theme';
 import { useRegenerateDocument } from '../../hooks/useRegenerateDocument';
 import { selectDocumentChanges, selectIsDocumentAvailable } from '../../redux/documentSelectors';
 import { ChangeList } from './ChangeList';
@@ -34,7 +33,7 @@ export function ChangesNotice({ type }) {
         icon="swap-horizontal"
         title={t('outdated.changeCount', { count: changes.length })}
         actionLabel={isRegenerating ? t('outdated.regenerating') : t('changes.review')}
-        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+
         aria-busy={isRegenerating}
         onPress={() => setIsSheetOpen(true)}
       />

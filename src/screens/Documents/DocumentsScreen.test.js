@@ -2,7 +2,13 @@ import { act, screen } from '@testing-library/react-native';
 
 import familyPlan from '../../../dev/plans/family-colorado.json';
 import { buildPlan, buildProfile } from '../../../test/builders';
-import { deletePerson, updateAsset, updateDocument, updateProfile } from '../../../test/planEdits';
+import {
+  deletePerson,
+  updateAnswers,
+  updateAsset,
+  updateDocument,
+  updateProfile,
+} from '../../../test/planEdits';
 import { fillField, navigateTo, pressButton } from '../../../test/renderApp';
 import {
   getViewer,
@@ -166,6 +172,14 @@ describe('Preview', () => {
     await openWill(updateDocument(readyPlan, 'will', { templateVersion: '99' }));
 
     expect(screen.getByText('This PDF didn’t open')).toBeOnTheScreen();
+  });
+
+  it('says that a ready document lacks an unfinished change', async () => {
+    const gifts = { cashGifts: [{ beneficiaryId: 'ana', amount: '' }] };
+
+    await openWill(updateAnswers(readyPlan, 'will', { drafts: { gifts } }));
+
+    expect(getButton('Gifts: a change isn’t finished')).toBeOnTheScreen();
   });
 
   it('lists every change of an outdated document', async () => {

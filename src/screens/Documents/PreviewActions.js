@@ -40,7 +40,7 @@ function ActionButton({ icon, label, ...props }) {
       <Text
         variant="badge"
         color="accent"
-        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+
         style={layout.centerText}
       >
         {label}

@@ -3,10 +3,11 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { FindingNotice } from '../../components/FindingNotice';
 import { PdfScreen } from '../../components/PdfScreen';
-import { Badge } from '../../components/ui';
+import { Badge, PinnedTextProvider } from '../../components/ui';
 import { usePdf } from '../../hooks/usePdf';
-import { selectDocumentStatus } from '../../redux/documentSelectors';
+import { selectDocumentStatus, selectFindings } from '../../redux/documentSelectors';
 import { loadDocumentPdf } from '../../redux/documentThunks';
 import { ChangesNotice } from './ChangesNotice';
 import { MissingDocumentScreen } from './MissingDocumentScreen';
@@ -19,6 +20,9 @@ function VersionPreview({ version }) {
   const { t } = useTranslation('documents');
   const { type, signedCopy } = version;
   const status = useSelector((state) => selectDocumentStatus(state, type));
+  const draftFinding = useSelector((state) =>
+    selectFindings(state, type).find(({ code }) => code === 'answer_unfinished'),
+  );
   const pdfState = usePdf(useMemo(() => loadDocumentPdf(version), [version]));
   const badge = signedCopy ? (
     <Badge label={t('preview.signedCopy')} tone="success" />
@@ -26,11 +30,18 @@ function VersionPreview({ version }) {
     <Badge label={t(`status.${status}`)} tone={STATUS_TONES[status]} />
   );
 
+  const notice =
+    status === 'outdated' ? (
+      <ChangesNotice type={type} />
+    ) : (
+      draftFinding && <FindingNotice finding={draftFinding} type={type} />
+    );
+
   return (
     <PdfScreen
       title={t(`common:documentType.${type}`)}
       badge={badge}
-      notice={!signedCopy && status === 'outdated' && <ChangesNotice type={type} />}
+      notice={!signedCopy && notice && <PinnedTextProvider>{notice}</PinnedTextProvider>}
       pdfState={pdfState}
       footer={
         <>

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Notice } from '../../components/ui';
-import { MAX_PINNED_FONT_SCALE } from '../../constants/theme';
 import { formatMediumDate } from '../../lib/dates';
 import { selectIsDocumentSigned, selectLatestSignedCopy } from '../../redux/documentSelectors';
 import { isSignableType } from './documentStatus';
@@ -47,7 +46,7 @@ export function SigningReminder({ version }) {
       tone="accent"
       icon="create"
       actionLabel={t('reminder.how')}
-      maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+
       onPress={() => navigation.navigate('Signing', { type: version.type }, { pop: true })}
       {...content}
     />

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Button, Notice, showToast } from '../../components/ui';
-import { MAX_PINNED_FONT_SCALE } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useRestorePurchases } from '../../hooks/useRestorePurchases';
@@ -20,7 +19,7 @@ import { loadProduct, purchaseProduct, redeemPendingPurchase } from '../../redux
 
 function FooterNotice(props) {
   useAnnouncement(props.message);
-  return <Notice maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE} {...props} />;
+  return <Notice {...props} />;
 }
 
 /** An optional `notice`, the main button, which takes the other props, and Restore purchases. */

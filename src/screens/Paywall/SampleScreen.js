@@ -4,7 +4,6 @@ import { useSelector } from 'react-redux';
 
 import { PdfScreen } from '../../components/PdfScreen';
 import { Badge, Notice } from '../../components/ui';
-import { MAX_PINNED_FONT_SCALE } from '../../constants/theme';
 import { buildSampleInput, getTemplateVersion } from '../../documents';
 import { usePdf } from '../../hooks/usePdf';
 import { selectCurrentDate } from '../../redux/deviceSlice';
@@ -38,7 +37,6 @@ export function SampleScreen({ route }) {
           icon="people"
           title={t('sample.title')}
           message={t('sample.message')}
-          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         />
       }
     />

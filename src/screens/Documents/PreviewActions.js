@@ -22,8 +22,8 @@ const FILE_ACTIONS = [
   { name: 'print', icon: 'print-outline', createThunk: printFile },
 ];
 
-// In points at normal text size. Below it, "Download" does not fit in a quarter of the row.
-const MIN_SCALED_WIDTH_FOR_ONE_ROW = 315;
+// In points at normal text size. Below it, a label does not fit in a quarter of the row.
+const MIN_SCALED_WIDTH_FOR_ONE_ROW = 350;
 
 function ActionButton({ icon, label, ...props }) {
   const styles = useStyles();
@@ -41,7 +41,9 @@ function ActionButton({ icon, label, ...props }) {
         variant="badge"
         color="accent"
 
-        style={layout.centerText}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={layout.shrink}
       >
         {label}
       </Text>

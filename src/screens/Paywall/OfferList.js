@@ -20,7 +20,7 @@ function OfferItem({ type, kind }) {
   return (
     <ListItem
       {...content}
-      subtitle={kind === 'document' ? t(`offer.content.${type}`) : t('offer.formGuide')}
+      subtitle={kind === 'document' ? t(`documents:purpose.${type}`) : t('offer.formGuide')}
       onPress={() => navigation.navigate('Sample', { type })}
     >
       <Text variant="label" color="accent">

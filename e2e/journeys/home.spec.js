@@ -20,5 +20,5 @@ test('a warning on Home leads to its fix, which Who gets what then shows', async
   await expectAccessible(page);
 
   await page.getByRole('radio', { name: 'David' }).click();
-  await expect(page.getByText('Mia 49%')).toBeVisible();
+  await expect(page.getByText('David’s descendants 35%')).toBeVisible();
 });

@@ -1,8 +1,9 @@
 import familyPlan from '../../dev/plans/family-colorado.json';
 import { buildPlan, buildProfile } from '../../test/builders';
-import { createAccount, openSignedInApp } from '../support/accounts';
+import { createAccount, createEmailAddress, openSignedInApp } from '../support/accounts';
 import { API_URL } from '../support/environment';
-import { openTab, pressButton } from '../support/test';
+import { requestCode } from '../support/signIn';
+import { fillField, openTab, pressButton } from '../support/test';
 import { test } from './capture';
 
 const LONG_NAME =
@@ -19,6 +20,7 @@ const ROW_NAMES_BY_SCREEN = {
 async function openSettings(page, plan) {
   await openSignedInApp(page, await createAccount(plan));
   await openTab(page, 'Settings');
+  await page.getByText(/^Member since/).waitFor();
 }
 
 test('Settings and its screens', async ({ page, captureScreen }) => {
@@ -30,6 +32,23 @@ test('Settings and its screens', async ({ page, captureScreen }) => {
     await captureScreen(screenName);
     await pressButton(page, 'Go back');
   }
+});
+
+test('editing the profile and the e-mail address', async ({ page, captureScreen }) => {
+  await openSettings(page, familyPlan);
+  await page.getByRole('button', { name: /^Profile Colorado/ }).click();
+  await fillField(page, 'Full legal name', 'Elena Ruiz');
+  await pressButton(page, 'State or region, Colorado');
+  await fillField(page, 'Search', 'Ontario');
+  await captureScreen('settings-profile-no-match');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Go back');
+  await captureScreen('settings-profile-discard');
+  await pressButton(page, 'Discard');
+
+  await page.getByRole('button', { name: /^E-mail/ }).click();
+  await requestCode(page, createEmailAddress('elena'));
+  await captureScreen('settings-email-code');
 });
 
 test('sign-out and deletion', async ({ page, captureScreen }) => {

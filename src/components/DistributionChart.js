@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../constants/theme';
-import { getShortName } from '../lib/names';
+import { indexDistinctNames } from '../lib/names';
 import { layout } from '../styles/layout';
 import { StackedBar, Text, usePersonFill } from './ui';
 
-function LegendItem({ recipient: { kind, person, colorIndex }, percent }) {
+function LegendItem({ recipient: { kind, colorIndex }, personName, percent }) {
   const { t } = useTranslation('distribution');
   const fillStyle = usePersonFill(colorIndex);
-  const name = t(`recipient.${kind}`, { name: person && getShortName(person) });
+  const name = t(`recipient.${kind}`, { name: personName });
 
   return (
     <View style={styles.legendItem}>
@@ -25,6 +25,9 @@ function LegendItem({ recipient: { kind, person, colorIndex }, percent }) {
 export function DistributionChart({ segments, maxLegendCount }) {
   const { t } = useTranslation('distribution');
   const hiddenCount = segments.length - maxLegendCount;
+  // A person and their descendants are separate recipients.
+  const people = new Set(segments.flatMap(({ recipient }) => recipient.person ?? []));
+  const namesById = indexDistinctNames([...people]);
   const barSegments = segments.map(({ recipient: { key, colorIndex }, percent }) => ({
     key,
     colorIndex,
@@ -36,7 +39,11 @@ export function DistributionChart({ segments, maxLegendCount }) {
       <StackedBar segments={barSegments} />
       <View style={styles.legend}>
         {segments.slice(0, maxLegendCount).map((segment) => (
-          <LegendItem key={segment.recipient.key} {...segment} />
+          <LegendItem
+            key={segment.recipient.key}
+            {...segment}
+            personName={namesById.get(segment.recipient.personId)}
+          />
         ))}
         {hiddenCount > 0 && <Text variant="secondary">{t('moreRecipients', { hiddenCount })}</Text>}
       </View>

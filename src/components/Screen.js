@@ -15,7 +15,7 @@ import { PinnedTextProvider, RiseIn, ScrollArea } from './ui';
 
 /**
  * The frame of every screen: backdrop, safe areas, offline banner, a fixed `header`, and a `footer`
- * pinned above the keyboard. Children scroll unless `isScrollable` is false, as for a FlashList.
+ * pinned above the keyboard. Children scroll unless `isScrollable` is false, as for a list.
  */
 export function Screen({ header, footer, isScrollable = true, children }) {
   const styles = useStyles();

@@ -17,6 +17,8 @@ function OptionSheet({ title, options, value, onSelect, onClose }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const matchingOptions = filterByQuery(options, query, (option) => option.label);
+  const hasMatch = matchingOptions.length > 0;
+  const visibleOptions = hasMatch ? matchingOptions : options.filter((option) => option.isFallback);
 
   return (
     <Sheet
@@ -25,8 +27,13 @@ function OptionSheet({ title, options, value, onSelect, onClose }) {
       isTall
       header={<SearchField value={query} onChange={setQuery} />}
     >
+      {!hasMatch && (
+        <Text color="secondaryText" style={layout.centerText}>
+          {t('noMatch', { query })}
+        </Text>
+      )}
       <View role="radiogroup" aria-label={title}>
-        {matchingOptions.map((option) => (
+        {visibleOptions.map((option) => (
           <Touchable
             key={option.value}
             role="radio"
@@ -39,16 +46,14 @@ function OptionSheet({ title, options, value, onSelect, onClose }) {
           </Touchable>
         ))}
       </View>
-      {matchingOptions.length === 0 && (
-        <Text color="secondaryText" style={layout.centerText}>
-          {t('noMatch', { query })}
-        </Text>
-      )}
     </Sheet>
   );
 }
 
-/** Chooses one of many `options`, `[{value, label}]`, in a searchable sheet. */
+/**
+ * Chooses one of many `options`, `[{value, label, shortLabel?, isFallback?}]`, in a searchable
+ * sheet. A fallback option is also listed when the search has no match.
+ */
 export function SelectField({
   ref,
   label,

@@ -1,19 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, ChipGroup, SelectField } from '../../components/ui';
-import { getFirstName } from '../../lib/names';
+import { indexDistinctNames } from '../../lib/names';
 
 const MAX_CHIP_COUNT = 6;
 
 /** Chooses which of `people` dies first. An empty `value` means nobody. */
 export function ScenarioField({ people, value, onChange }) {
   const { t } = useTranslation('distribution');
-  const firstNames = people.map(({ fullName }) => getFirstName(fullName));
-  const canUseChips = people.length < MAX_CHIP_COUNT && new Set(firstNames).size === people.length;
-  const Field = canUseChips ? ChipGroup : SelectField;
-  const personOptions = people.map(({ id, fullName }, index) => ({
+  const Field = people.length < MAX_CHIP_COUNT ? ChipGroup : SelectField;
+  const personOptions = [...indexDistinctNames(people)].map(([id, label]) => ({
     value: id,
-    label: canUseChips ? firstNames[index] : fullName,
+    label,
   }));
   const selectedOption = personOptions.find((option) => option.value === value);
 

@@ -164,6 +164,18 @@ describe('Who gets what', () => {
     expect(screen.getByText('Nothing to divide yet')).toBeOnTheScreen();
   });
 
+  it('uses full names in the legend for people who share a first name', async () => {
+    const beneficiaries = [
+      buildBeneficiary(),
+      buildBeneficiary({ id: 'cole', fullName: 'Ana Cole' }),
+    ];
+    const assets = [buildAsset({ estValue: '300.00' }, { ana: '60.00', cole: '40.00' })];
+
+    await openDistribution(buildPlan({ beneficiaries, assets }));
+
+    expect(screen.getByText('Ana Cole 40%')).toBeOnTheScreen();
+  });
+
   it('keeps the totals of two currencies apart', async () => {
     const assets = [
       buildAsset({ estValue: '300.00' }, { ana: '100.00' }),

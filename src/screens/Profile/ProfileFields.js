@@ -36,7 +36,10 @@ export function ProfileFields({ control }) {
         component={SelectField}
         label={t('region.label')}
         placeholder={t('region.placeholder')}
-        options={[...STATE_OPTIONS, { value: OTHER_REGION, label: t('region.other') }]}
+        options={[
+          ...STATE_OPTIONS,
+          { value: OTHER_REGION, label: t('region.other'), isFallback: true },
+        ]}
       />
       {region === OTHER_REGION && <Notice icon="earth" message={t('region.otherNotice')} />}
       <FormField

@@ -95,3 +95,13 @@ describe('ProfileEdit', () => {
     expect(screen.getByLabelText('Full legal name')).toHaveDisplayValue('Elena Ruiz');
   });
 });
+
+it('offers "Somewhere else" when no state matches the search', async () => {
+  await renderApp();
+  await navigateTo('ProfileEdit');
+  await pressButton(/^State or region/);
+
+  await fillField('Search', 'Ontario');
+
+  expect(screen.getByRole('radio', { name: 'Somewhere else' })).toBeOnTheScreen();
+});

@@ -9,6 +9,7 @@ import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { ModalLayer } from './ModalLayer';
 import { PinnedTextProvider, Text } from './Text';
+import { useIsTextLarge } from './useIsTextLarge';
 
 const DialogContext = createContext(null);
 
@@ -24,6 +25,7 @@ export function useDialog() {
 function Dialog({ icon, tone, title, message, cancelLabel, actions, onResult }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const isStacked = actions.length > 1;
   const buttonStyle = !isStacked && layout.half;
   const cancelButton = (
@@ -40,7 +42,7 @@ function Dialog({ icon, tone, title, message, cancelLabel, actions, onResult }) 
       <View style={[layout.center, styles.container]}>
         <View style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.content} bounces={false}>
-            <IconTile icon={icon} tone={tone} isLarge />
+            {!isTextLarge && <IconTile icon={icon} tone={tone} isLarge />}
             <Text role="heading" variant="heading" style={layout.centerText}>
               {title}
             </Text>

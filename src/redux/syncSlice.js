@@ -9,7 +9,9 @@ export const syncSlice = createSlice({
   name: 'sync',
   initialState,
   reducers: {
-    syncStatusChanged: (state, { payload }) => ({ ...state, ...payload }),
+    syncStatusChanged: (state, { payload }) => {
+      Object.assign(state, payload);
+    },
   },
   extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),
   selectors: {

@@ -53,11 +53,12 @@ export async function openSyncSession({ services, userId, token, listeners }) {
     try {
       const rejections = await replayQueue({ api, recordStore, pdfStore, changeFeed });
       await changeFeed.pullChanges();
-      await accountCache.refreshStaleFields();
+      // The plan opens with the account's fields, or without them if their requests fail.
+      await accountCache.refreshStaleFields().finally(() => onStatusChange({ hasPulled: true }));
       await pdfStore.deleteUnusedPdfs(recordStore.getPdfKeys());
       await accountCache.persistAccount();
       await serverClock.persistOffset();
-      onStatusChange({ failure: null, hasPulled: true, rejections });
+      onStatusChange({ failure: null, rejections });
       return rejections.every(({ code }) => code !== SEND_FAILED_CODE);
     } catch (error) {
       if (signal.aborted) return false;

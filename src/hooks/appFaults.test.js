@@ -3,7 +3,15 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import familyPlan from '../../dev/plans/family-colorado.json';
 import { markGenerated } from '../../test/generatedPlans';
 import { updateAsset } from '../../test/planEdits';
-import { flushUpdates, navigateTo, pressButton, renderApp } from '../../test/renderApp';
+import {
+  createTestContext,
+  flushUpdates,
+  launchApp,
+  navigateTo,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../../test/renderApp';
 import { renderMonitorHome } from '../../test/renderMonitoring';
 import { ApiError } from '../api/ApiError';
 
@@ -55,4 +63,16 @@ it('reports on Home a regenerated PDF that the server refuses', async () => {
   await pressButton('Go back');
 
   expect(screen.getByText('A PDF didn’t sync')).toBeOnTheScreen();
+});
+
+it('opens the plan after sign-in although the account cannot be loaded', async () => {
+  const context = await createTestContext();
+  context.server.onRequest = (endpointName) => {
+    if (endpointName === 'getMonitor') throw new ApiError({ status: 500, code: 'internal_error' });
+  };
+  await launchApp(context);
+
+  await openTab('Settings');
+
+  expect(screen.getByRole('button', { name: /^Sign out/ })).toBeOnTheScreen();
 });

@@ -32,7 +32,11 @@ function listAttendees({ region, state, notary, witnesses, witnessCount }) {
       'A notary public, unless you use witnesses. Having both is safest. Bring photo ID.',
     none: 'No notary is needed.',
   };
-  return ['You.', witnessTexts[witnesses], notaryTexts[notary]].filter(Boolean);
+  return [
+    'You, the person granting this power.',
+    witnessTexts[witnesses],
+    notaryTexts[notary],
+  ].filter(Boolean);
 }
 
 function listPreparationSteps({ state, officialText, notary }, agentNames) {

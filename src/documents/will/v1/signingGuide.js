@@ -37,11 +37,11 @@ function buildAttestedCeremony({ region, rules }) {
   const form = SELF_PROOF_FORMS[rules.selfProof];
   const attendees = form?.describeCertificate
     ? [
-        'You.',
+        'You, the person making this will.',
         WITNESSES,
         `A notary in ${formatStateName(region)}: optional. Only the affidavit needs a notary. It spares your witnesses a trip to court, but the will is valid without it. Everyone brings photo ID.`,
       ]
-    : ['You.', `${WITNESSES} No notary is needed.`];
+    : ['You, the person making this will.', `${WITNESSES} No notary is needed.`];
   const steps = [
     PRINT_STEP,
     GATHER_STEP,

@@ -55,7 +55,9 @@ test('the signed copy keeps its text after the will is regenerated', async ({ pa
 
   await pressButton(page, 'Regenerate');
   await pressButton(page, /Until then, the paper you signed on .* stays in force/);
-  await expect(page.getByText('“Subaru Outback” is now “Blue wagon”.')).toBeVisible();
+  await expect(
+    page.getByRole('listitem').getByText('“Subaru Outback” is now “Blue wagon”.'),
+  ).toBeVisible();
   await pressButton(page, /^Open copy signed/);
 
   const { fileName, bytes } = await downloadPdf(page);

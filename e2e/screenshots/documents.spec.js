@@ -1,7 +1,13 @@
 import familyPlan from '../../dev/plans/family-colorado.json';
 import { buildPlan, buildProfile } from '../../test/builders';
 import { markGenerated, markSigned } from '../../test/generatedPlans';
-import { updateAsset, updateDocument, updatePerson, updateProfile } from '../../test/planEdits';
+import {
+  updateAnswers,
+  updateAsset,
+  updateDocument,
+  updatePerson,
+  updateProfile,
+} from '../../test/planEdits';
 import { getPdfViewer, openDocumentsTab, waitForPdf } from '../support/documents';
 import { scrollToHeading } from '../support/scrolling';
 import { expect, fillField, pressButton } from '../support/test';
@@ -45,6 +51,14 @@ test('preview', async ({ page, captureScreen }) => {
   await pressButton(page, 'Zoom in');
   await page.context().setOffline(true);
   await captureScreen('preview-zoomed-offline');
+});
+
+test('preview with an unfinished change', async ({ page, captureScreen }) => {
+  const gifts = { cashGifts: [{ beneficiaryId: 'ana', amount: '' }] };
+  await openDocumentsTab(page, updateAnswers(readyPlan, 'will', { drafts: { gifts } }));
+  await pressButton(page, /^Last Will/);
+  await waitForPdf(page);
+  await captureScreen('preview-unfinished');
 });
 
 test('signing', async ({ page, captureScreen }) => {

@@ -45,6 +45,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
   projects: [logicProject, createPhoneProject('ios'), createPhoneProject('android')],
+  // The default leaves one core unused, which halves a two-core machine.
+  maxWorkers: '100%',
   // The first screen test of a run also transforms React Native's lazily loaded modules.
   testTimeout: 120_000,
 };
